@@ -1,0 +1,5 @@
+export * from './announcement';
+export * from './calcState';
+export * from './calculation';
+export * from './expressionLine';
+export * from './keyRules';

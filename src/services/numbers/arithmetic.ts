@@ -1,0 +1,60 @@
+import type Fraction from 'fraction.js';
+
+import {
+  Decimal20,
+  divideOut,
+  powerOfTen,
+  standInFor,
+  valueOfText,
+  type ExactValue,
+} from './exactValue';
+
+export const OPERATORS = ['+', '-', '*', '/'] as const;
+export type Operator = (typeof OPERATORS)[number];
+
+/** A sum with no answer that can be shown. Its message is written for the user. */
+export class ArithmeticError extends Error {}
+
+export const TOO_LARGE = 'Number too large';
+const TOO_SMALL = 'Number too small';
+const DIVIDE_BY_ZERO = 'Cannot divide by zero';
+
+export const MAX_FRACTION_DIGITS = 500;
+const FRACTION_LIMIT = powerOfTen(MAX_FRACTION_DIGITS);
+const UPPER_LIMIT = powerOfTen(100);
+const LOWER_LIMIT_INVERSE = powerOfTen(99);
+const Decimal64 = Decimal20.clone({ precision: 64 });
+
+const METHODS = { '+': 'add', '-': 'sub', '*': 'mul', '/': 'div' } as const;
+
+export function rangeProblem({ n, d }: Pick<Fraction, 'n' | 'd'>): string | null {
+  if (n >= d * UPPER_LIMIT) return TOO_LARGE;
+  return n !== 0n && n * LOWER_LIMIT_INVERSE < d ? TOO_SMALL : null;
+}
+
+/** One exact operation, with no limit on the size of its answer. */
+export function operate(left: ExactValue, operator: Operator, right: ExactValue): ExactValue {
+  if (operator === '/' && right.fraction.n === 0n) throw new ArithmeticError(DIVIDE_BY_ZERO);
+  return {
+    fraction: left.fraction[METHODS[operator]](right.fraction),
+    approximate: left.approximate || right.approximate,
+  };
+}
+
+/** Holds a value to the calculator's range, and rounds a fraction that has grown too long. */
+export function withinLimits(value: ExactValue): ExactValue {
+  const isTooLong = value.fraction.n >= FRACTION_LIMIT || value.fraction.d >= FRACTION_LIMIT;
+  const kept = isTooLong ? standInFor(value, divideOut(value.fraction, Decimal64)) : value;
+  const problem = rangeProblem(kept.fraction);
+  if (problem) throw new ArithmeticError(problem);
+  return kept;
+}
+
+const HALF = valueOfText('0.5').fraction;
+
+/** Rounds once, from the exact value, with halves away from zero. */
+export function toFixedText({ fraction }: ExactValue, places: number): string {
+  const units = fraction.abs().mul(powerOfTen(places)).add(HALF);
+  const signedUnits = (fraction.s * units.n) / units.d;
+  return new Decimal20(`${signedUnits}e-${places}`).toFixed(places);
+}

@@ -1,0 +1,38 @@
+import { standInFor, toDecimal, type ExactValue } from './exactValue';
+
+export const MINUS = '−';
+export const ABOUT = '≈';
+
+/** A number as it is shown, before the locale's marks are applied: `−1234.5`, `1.5e15`. */
+export interface WrittenNumber {
+  readonly text: string;
+  readonly rounded: boolean;
+}
+
+const SHOWN_DIGITS = 12;
+export const SCIENTIFIC_FROM_EXPONENT = 15;
+const SCIENTIFIC_BELOW_EXPONENT = -6;
+
+export function withTrueMinus(text: string): string {
+  return text.replace(/-/g, MINUS);
+}
+
+const writtenValues = new WeakMap<ExactValue, WrittenNumber>();
+
+export function writeValue(value: ExactValue): WrittenNumber {
+  const known = writtenValues.get(value);
+  if (known) return known;
+
+  const shown = toDecimal(value).toSignificantDigits(SHOWN_DIGITS);
+  const isScientific = shown.e >= SCIENTIFIC_FROM_EXPONENT || shown.e < SCIENTIFIC_BELOW_EXPONENT;
+  const written = {
+    text: withTrueMinus(isScientific ? shown.toExponential().replace('+', '') : shown.toFixed()),
+    rounded: standInFor(value, shown).approximate,
+  };
+  writtenValues.set(value, written);
+  return written;
+}
+
+export function withRoundingMark({ text, rounded }: WrittenNumber): string {
+  return rounded ? ABOUT + text : text;
+}
