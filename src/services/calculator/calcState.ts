@@ -44,7 +44,7 @@ export function pendingOperator({ terms, result, failure }: Calculation): Operat
   return result || failure ? null : (terms.at(-1)?.operator ?? null);
 }
 
-export function calcStateOf(calculation: Calculation): CalcState {
+function deriveState(calculation: Calculation): CalcState {
   const { terms, result, failure } = calculation;
   const { text, rounded } = failure
     ? { text: failure.message, rounded: false }
@@ -58,4 +58,13 @@ export function calcStateOf(calculation: Calculation): CalcState {
     justEvaluated: result !== null && !failure,
     error: failure?.message ?? null,
   };
+}
+
+const states = new WeakMap<Calculation, CalcState>();
+
+/** Derived once for each calculation, however many parts of the screen ask. */
+export function calcStateOf(calculation: Calculation): CalcState {
+  const state = states.get(calculation) ?? deriveState(calculation);
+  states.set(calculation, state);
+  return state;
 }

@@ -1,0 +1,26 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      /* Black until the theme is known, as on a phone's splash screen: a white flash hurts. */
+      html {
+        background: #000;
+      }
+      html,
+      body,
+      #root {
+        display: flex;
+        flex: 1;
+        height: 100%;
+        overflow: hidden;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript style="color: #ff0">This calculator needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,63 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { labelSize, SMALLEST_TARGET } from '@/services/layout';
+import { faceOf, ICON_SIZE, ICON_STROKE, paint, radius, space, typeSize, useLook } from '@/theme';
+
+import { ScaledText } from './ScaledText';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ActionButtonProps extends TouchableProps {
+  /** The words on the button, if they are fewer than its spoken label; null for none. */
+  text?: string | null;
+  icon?: LucideIcon;
+  kind?: 'plain' | 'primary';
+  /** A square with its word under its icon, for where space is short. */
+  isCompact?: boolean;
+}
+
+export function ActionButton({
+  label,
+  text = label,
+  icon: Icon,
+  kind = 'plain',
+  isCompact,
+  style,
+  ...props
+}: ActionButtonProps): ReactElement {
+  const { theme, fittedScale } = useLook();
+  const face = faceOf(theme, kind);
+  const compactSize = (word: string): number =>
+    labelSize(word, SMALLEST_TARGET - space.tiny, typeSize.caption * fittedScale);
+
+  return (
+    <Touchable
+      {...props}
+      label={label}
+      style={[styles.button, isCompact ? styles.compact : text && styles.wide, paint(face), style]}
+    >
+      {Icon && (
+        <Icon color={face.ink} size={ICON_SIZE} strokeWidth={ICON_STROKE} style={styles.icon} />
+      )}
+      {text && (
+        <ScaledText
+          size={isCompact ? compactSize(text) : 'body'}
+          weight="heavy"
+          color={face.ink}
+          style={styles.text}
+        >
+          {text}
+        </ScaledText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.large },
+  wide: { flexDirection: 'row', gap: space.small, padding: space.small },
+  compact: { width: SMALLEST_TARGET },
+  icon: { flexShrink: 0 },
+  text: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,108 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { announce, moveFocusTo } from '@/services/feedback';
+import { lastPressedControl } from '@/services/touch';
+import { useStore } from '@/store';
+import type { Question } from '@/store/slices/noticesSlice';
+import { radius, space, stroke, useLook } from '@/theme';
+
+import { ActionButton } from './ActionButton';
+import { ScaledText } from './ScaledText';
+
+/** The app's one dialog. It stands at the foot of the screen, well away from the C key. */
+export function ConfirmDialog(): ReactElement | null {
+  const question = useStore((state) => state.question);
+  return question && <OpenDialog question={question} />;
+}
+
+function OpenDialog({ question }: { question: Question }): ReactElement {
+  const { title, detail, confirmLabel } = question;
+  const answer = useStore((state) => state.answerQuestion);
+  const { theme } = useLook();
+  const insets = useSafeAreaInsets();
+  const cancelButton = useRef<View>(null);
+
+  useEffect(() => {
+    const opener = lastPressedControl();
+    // After the dialog has left the screen, which until then keeps the focus to itself.
+    return () => void setTimeout(() => moveFocusTo(opener?.current), 0);
+  }, []);
+
+  function introduce(): void {
+    moveFocusTo(cancelButton.current);
+    announce(title);
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onShow={introduce}
+      onRequestClose={() => answer(false)}
+    >
+      <View
+        style={[
+          styles.scrim,
+          { backgroundColor: theme.scrim, paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
+      >
+        <View
+          testID="dialog"
+          onAccessibilityEscape={() => answer(false)}
+          style={[styles.card, { backgroundColor: theme.background, borderColor: theme.accent }]}
+        >
+          <ScrollView contentContainerStyle={styles.words}>
+            <ScaledText role="heading" size="heading" weight="heavy" style={styles.centred}>
+              {title}
+            </ScaledText>
+            {detail && <ScaledText style={styles.centred}>{detail}</ScaledText>}
+          </ScrollView>
+          <View style={styles.buttons}>
+            <ActionButton
+              ref={cancelButton}
+              testID="dialog-cancel"
+              label="Cancel"
+              onPress={() => answer(false)}
+              style={styles.button}
+            />
+            <ActionButton
+              testID="dialog-confirm"
+              label={confirmLabel}
+              kind="primary"
+              onPress={() => answer(true)}
+              style={styles.button}
+            />
+          </View>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.tiny,
+  },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 520,
+    marginVertical: space.tiny,
+    padding: space.medium,
+    borderRadius: radius.huge,
+    borderWidth: stroke.medium,
+  },
+  words: { gap: space.small, paddingTop: space.medium, paddingBottom: space.huge },
+  centred: { textAlign: 'center' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.medium },
+  button: { flexGrow: 1, minWidth: '45%', minHeight: 72 },
+});

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ScaledText } from './ScaledText';
+
+/** A heading for screen readers, on a screen that gives all its space to keys. */
+export function HiddenTitle({ title }: { title: string }): ReactElement {
+  return (
+    <ScaledText role="heading" aria-level={1} style={styles.hidden}>
+      {title}
+    </ScaledText>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+});

@@ -1,0 +1,33 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { Keypad } from '@/components/keypad/Keypad';
+import { useCalculatorActions } from '@/hooks/useCalculatorActions';
+import { pendingOperator } from '@/services/calculator';
+import type { KeypadLayout } from '@/services/layout';
+import { useStore } from '@/store';
+import { useLook } from '@/theme';
+
+import { calculatorKeys } from './calculatorKeys';
+
+interface CalculatorKeypadProps {
+  layout: KeypadLayout;
+  rowCount: 4 | 5;
+}
+
+const noConverter = (): { refusal: string } => ({ refusal: 'The converter is not available' });
+
+export function CalculatorKeypad({ layout, rowCount }: CalculatorKeypadProps): ReactElement {
+  const { numberFormat } = useLook();
+  const rows = useMemo(() => calculatorKeys(numberFormat, rowCount), [numberFormat, rowCount]);
+  const actions = useCalculatorActions(noConverter);
+  const pending = useStore(({ calculation }) => pendingOperator(calculation));
+  return (
+    <Keypad
+      rows={rows}
+      actions={actions}
+      layout={layout}
+      pendingAction={pending}
+      testIDPrefix="key-"
+    />
+  );
+}

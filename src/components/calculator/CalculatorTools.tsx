@@ -1,0 +1,27 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { useCopy } from '@/hooks/useCopy';
+import { displayedNumber } from '@/services/calculator';
+import { toDecimal, valueOfEntry } from '@/services/numbers';
+import { useStore } from '@/store';
+
+export function CalculatorTools({ isCompact }: { isCompact: boolean }): ReactElement {
+  const copy = useCopy();
+  const shared = { isCompact, style: !isCompact && styles.wide };
+
+  function copyDisplay(): void {
+    const number = displayedNumber(useStore.getState().calculation);
+    void copy(number && toDecimal(valueOfEntry(number)).toString());
+  }
+
+  return (
+    <>
+      <ActionButton {...shared} testID="calc-copy" label="Copy" icon={Copy} onPress={copyDisplay} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ wide: { flex: 1 } });

@@ -1,0 +1,97 @@
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type PointerEvent } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { Touchable } from '@/components/Touchable';
+import { useKeyHighlight } from '@/hooks/useKeyHighlight';
+import { faceOf, highlightOf, paint, radius, stroke, useLook } from '@/theme';
+import type { Size } from '@/types/geometry';
+import type { HighlightLevel } from '@/types/settings';
+
+import { KeyLabel } from './KeyLabel';
+import type { KeypadController } from './keypadController';
+import type { KeySpec } from './keySpec';
+
+interface KeyProps<Action> {
+  spec: KeySpec<Action>;
+  controller: KeypadController<Action>;
+  size: Size;
+  level: HighlightLevel;
+  isPending: boolean;
+  testID: string;
+}
+
+const MOUSE = 'mouse';
+
+// This trait gives VoiceOver users touch typing; elsewhere it would hide that keys are buttons.
+const ROLE = Platform.select({ ios: { role: null, accessibilityRole: 'keyboardkey' } as const });
+
+function KeyView<Action>(props: KeyProps<Action>): ReactElement {
+  const { spec, controller, size, level, isPending, testID } = props;
+  const { tracker, enter, mountedKeys } = controller;
+  const face = faceOf(useLook().theme, isPending ? 'pending' : spec.kind);
+  const { ring, fill } = highlightOf(face, level);
+  const [highlightStyle, highlight] = useKeyHighlight(fill);
+  const control = useRef<View>(null);
+
+  useEffect(() => {
+    mountedKeys.set(spec.action, { control, highlight });
+  }, [mountedKeys, spec.action, highlight]);
+
+  function landMouse({ nativeEvent }: PointerEvent): void {
+    if (nativeEvent.pointerType === MOUSE && nativeEvent.button === 0) tracker.land(MOUSE, spec);
+  }
+
+  // Fingers never reach this: it is a mouse's click, a keyboard, or assistive technology.
+  function click(): void {
+    if (tracker.keyUnder(MOUSE) === spec) tracker.lift(MOUSE);
+    else enter(spec);
+  }
+
+  const isRound = spec.kind === 'operator' || spec.kind === 'primary';
+  const borderRadius = isRound ? Math.min(size.width, size.height) / 2 : radius.large;
+  return (
+    <Touchable
+      {...ROLE}
+      ref={control}
+      testID={testID}
+      label={spec.label}
+      hasOwnHighlight
+      accessibilityState={{ selected: isPending }}
+      aria-current={isPending || undefined}
+      // VoiceOver reads an action's name, and TalkBack its label.
+      accessibilityActions={spec.held && [{ name: spec.held.label, label: spec.held.label }]}
+      onAccessibilityAction={spec.held && (() => enter(spec, true))}
+      onPress={click}
+      onPointerDown={landMouse}
+      onPointerLeave={() => tracker.cancel(MOUSE)}
+      style={[styles.key, size, paint(face), { borderRadius }]}
+    >
+      <Animated.View
+        testID={`highlight-${testID}`}
+        style={[
+          styles.highlight,
+          { borderRadius, borderWidth: ring, borderColor: face.ink },
+          highlightStyle,
+        ]}
+      />
+      <KeyLabel spec={spec} keySize={size} color={face.ink} />
+      {isPending && <View style={[styles.pendingBar, { backgroundColor: face.ink }]} />}
+    </Touchable>
+  );
+}
+
+export const Key = memo(KeyView) as typeof KeyView;
+
+const styles = StyleSheet.create({
+  key: { alignItems: 'center', justifyContent: 'center' },
+  highlight: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  pendingBar: {
+    position: 'absolute',
+    bottom: '13%',
+    width: '36%',
+    height: stroke.thick,
+    borderRadius: radius.small,
+    pointerEvents: 'none',
+  },
+});

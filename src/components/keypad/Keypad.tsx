@@ -1,0 +1,84 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { giveKeyFeedback, type KeypadActions } from '@/hooks/keyResponse';
+import { useHardwareKeyboard } from '@/hooks/useHardwareKeyboard';
+import { useKeypadTouches } from '@/hooks/useKeypadTouches';
+import { readHardwareKey } from '@/services/keyboard';
+import type { KeypadLayout } from '@/services/layout';
+import { useStore } from '@/store';
+import { useLook } from '@/theme';
+
+import { Key } from './Key';
+import { createKeypadController } from './keypadController';
+import type { KeyRows } from './keySpec';
+
+interface KeypadProps<Action> {
+  rows: KeyRows<Action>;
+  actions: KeypadActions<Action>;
+  layout: KeypadLayout;
+  testIDPrefix: string;
+  pendingAction?: Action | null;
+}
+
+// The keypad holds every touch, so that neither a key's own Pressable, a scroll view nor a
+// browser's long-press menu takes one from the press tracker.
+const HOLD_TOUCHES = {
+  onStartShouldSetResponderCapture: () => true,
+  onResponderGrant: () => true,
+  onResponderTerminationRequest: () => false,
+  onContextMenu: (event: Event) => event.preventDefault(),
+};
+
+export function Keypad<Action>(props: KeypadProps<Action>): ReactElement {
+  const { rows, actions, layout, testIDPrefix, pendingAction } = props;
+  const { gap } = layout;
+  const { numberFormat } = useLook();
+  const level = useStore(({ settings }) => settings.highlightIntensity);
+  const isBehindDialog = useStore(({ question }) => question !== null);
+  const isActive = useIsFocused() && !isBehindDialog;
+  const view = useRef<View>(null);
+  const controller = useMemo(() => createKeypadController(actions, view), [actions]);
+
+  const takeHardwareKey = useCallback(
+    (name: string, isRepeat: boolean): boolean => {
+      const meaning = readHardwareKey(name, numberFormat);
+      const key = rows.flat().find(({ action }) => action === meaning);
+      const isRefused = typeof meaning === 'object';
+      if (!isRepeat && isRefused) giveKeyFeedback(meaning);
+      if (!isRepeat && key) controller.enter(key);
+      return isRefused || key !== undefined;
+    },
+    [controller, numberFormat, rows]
+  );
+
+  useKeypadTouches(isActive, controller.tracker, { view, rows, gap });
+  useHardwareKeyboard(isActive, takeHardwareKey);
+
+  return (
+    <View {...HOLD_TOUCHES} ref={view} collapsable={false} style={[styles.keypad, { gap }]}>
+      {rows.map((row, rowIndex) => (
+        <View key={rowIndex} style={[styles.row, { gap }]}>
+          {row.map((spec) => (
+            <Key
+              key={spec.name}
+              spec={spec}
+              controller={controller}
+              size={layout.key}
+              level={level}
+              isPending={spec.action === pendingAction}
+              testID={testIDPrefix + spec.name}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // For the web, where a drifting finger would otherwise start a scroll or a zoom.
+  keypad: { touchAction: 'none' } as ViewStyle,
+  row: { flexDirection: 'row' },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { HiddenTitle } from '@/components/HiddenTitle';
+import { useTabArea } from '@/hooks/useTabArea';
+import type { KeypadLayout } from '@/services/layout';
+
+interface KeypadFrameProps {
+  title: string;
+  layout: KeypadLayout;
+  panel: ReactNode;
+  keypad: ReactNode;
+}
+
+/** A panel above, or beside, keys that never move. Only a window too small for them scrolls. */
+export function KeypadFrame({ title, layout, panel, keypad }: KeypadFrameProps): ReactElement {
+  const { gap, isSideBySide, contentHeight } = layout;
+  const area = useTabArea();
+  const content = (
+    <View style={[styles.fill, isSideBySide && styles.sideBySide, { gap, padding: gap }]}>
+      <HiddenTitle title={title} />
+      <View style={[styles.fill, { gap }]}>{panel}</View>
+      {keypad}
+    </View>
+  );
+
+  return (
+    <View style={[styles.fill, { marginTop: area.y, marginLeft: area.x, width: area.width }]}>
+      {contentHeight > area.height ? (
+        <ScrollView contentContainerStyle={{ height: contentHeight }}>{content}</ScrollView>
+      ) : (
+        content
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+});

@@ -1,0 +1,23 @@
+import { announce, giveHaptic, playKeyClick } from '@/services/feedback';
+import { useStore } from '@/store';
+
+/** What came of a key. One with neither field has opened something that speaks for itself. */
+export interface KeyResponse {
+  readonly refusal?: string;
+  readonly words?: string;
+}
+
+/** What a keypad's keys do. */
+export interface KeypadActions<Action> {
+  readonly press: (action: Action) => KeyResponse;
+  /** Asked as a finger lands, so that a key about to be refused never looks accepted. */
+  readonly wouldRefuse: (action: Action) => boolean;
+}
+
+export function giveKeyFeedback({ refusal, words }: KeyResponse): void {
+  const { settings, showToast } = useStore.getState();
+  void giveHaptic(settings.haptics, refusal !== undefined);
+  if (refusal) return showToast(refusal);
+  if (settings.soundsOn) playKeyClick();
+  if (words) announce(words);
+}

@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+
+import {
+  describeCalculation,
+  displayedNumber,
+  isEmptyCalculation,
+  NO_NUMBER,
+  pressKey,
+  type CalculatorKey,
+} from '@/services/calculator';
+import { announce } from '@/services/feedback';
+import type { Entry, NumberFormat } from '@/services/numbers';
+import { useStore } from '@/store';
+import { useLook } from '@/theme';
+
+import type { KeypadActions, KeyResponse } from './keyResponse';
+
+export type CalculatorAction = CalculatorKey | 'convert';
+
+const CLEARED = 'cleared';
+
+function enter(key: CalculatorKey, format: NumberFormat): KeyResponse {
+  const { calculation, refusal } = useStore.getState().pressCalculatorKey(key);
+  return { refusal, words: describeCalculation(calculation, format) };
+}
+
+function clear(): KeyResponse {
+  const { settings, calculation, askToConfirm, pressCalculatorKey } = useStore.getState();
+  if (!settings.confirmClear || isEmptyCalculation(calculation)) {
+    pressCalculatorKey('clear');
+    return { words: CLEARED };
+  }
+  askToConfirm({
+    title: 'Clear calculation?',
+    confirmLabel: 'Clear',
+    onConfirm: () => {
+      pressCalculatorKey('clear');
+      announce(CLEARED);
+    },
+  });
+  return {};
+}
+
+function wouldRefuse(action: CalculatorAction): boolean {
+  const { calculation } = useStore.getState();
+  if (action === 'convert') return !calculation.failure && !displayedNumber(calculation);
+  return pressKey(calculation, action).refusal !== undefined;
+}
+
+export function useCalculatorActions(
+  sendToConverter: (number: Entry) => KeyResponse
+): KeypadActions<CalculatorAction> {
+  const { numberFormat } = useLook();
+  return useMemo(() => {
+    function press(action: CalculatorAction): KeyResponse {
+      if (action === 'clear') return clear();
+      if (action !== 'convert') return enter(action, numberFormat);
+
+      const { calculation } = useStore.getState();
+      if (calculation.failure) return enter('backspace', numberFormat);
+      const number = displayedNumber(calculation);
+      return number ? sendToConverter(number) : NO_NUMBER;
+    }
+    return { press, wouldRefuse };
+  }, [numberFormat, sendToConverter]);
+}

@@ -1,0 +1,50 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+
+import { CalculatorScreen } from '@/screens/CalculatorScreen';
+import { selectReducesMotion, useStore } from '@/store';
+import { useLook } from '@/theme';
+import type { StackRoutes, TabRoutes } from '@/types/routes';
+
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Calculator" component={CalculatorScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function Routes(): ReactElement {
+  const { theme } = useLook();
+  const animation = useStore(selectReducesMotion) ? 'none' : 'default';
+  const navigatorTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: !theme.isLight,
+      colors: {
+        primary: theme.accent,
+        background: theme.background,
+        card: theme.background,
+        text: theme.foreground,
+        border: theme.edge,
+        notification: theme.warning,
+      },
+    }),
+    [theme]
+  );
+
+  return (
+    <NavigationContainer theme={navigatorTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,74 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Coins from 'lucide-react-native/icons/coins';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { ScaledText } from '@/components/ScaledText';
+import { Touchable } from '@/components/Touchable';
+import { useTabArea } from '@/hooks/useTabArea';
+import { labelSize } from '@/services/layout';
+import { ICON_SIZE, radius, space, TAB_BAR_HEIGHT, typeSize, useLook } from '@/theme';
+import type { TabRoutes } from '@/types/routes';
+
+const ICONS: Record<keyof TabRoutes, LucideIcon> = { Calculator, Converter: Coins, Settings };
+const LARGEST_LABEL = 24;
+// VoiceOver has no trait for the tab role, and would not say that a tab can be pressed.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { theme, fittedScale } = useLook();
+  const area = useTabArea();
+  const labelWidth = area.width / state.routes.length - space.tiny;
+  const wantedSize = Math.min(typeSize.caption * fittedScale, LARGEST_LABEL);
+  const size = Math.min(...state.routes.map(({ name }) => labelSize(name, labelWidth, wantedSize)));
+
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { marginLeft: area.x, width: area.width, paddingBottom: insets.bottom }]}
+    >
+      {state.routes.map(({ key, name }, index) => {
+        const Icon = ICONS[name as keyof TabRoutes];
+        const isSelected = index === state.index;
+        const ink = isSelected ? theme.foreground : theme.muted;
+        return (
+          <Touchable
+            key={key}
+            testID={`tab-${name.toLowerCase()}`}
+            role={TAB_ROLE}
+            label={name}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isSelected && { backgroundColor: theme.accent }]}>
+              <Icon
+                color={isSelected ? theme.accentText : ink}
+                size={ICON_SIZE}
+                strokeWidth={2.25}
+              />
+            </View>
+            <ScaledText size={size} weight={isSelected ? 'heavy' : 'plain'} color={ink}>
+              {name}
+            </ScaledText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row' },
+  tab: {
+    flex: 1,
+    height: TAB_BAR_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.large,
+  },
+  pill: { paddingHorizontal: space.large, paddingVertical: 2, borderRadius: radius.large },
+});

@@ -1,0 +1,3 @@
+export * from './displaySize';
+export * from './keypadLayout';
+export * from './textFit';

@@ -1,0 +1,60 @@
+import type { AccessProfile, LongPressSpeed, Settings } from '@/types/settings';
+
+export const DEFAULT_SETTINGS: Settings = {
+  themeId: 'high_contrast',
+  fontScale: 1,
+  highlightIntensity: 'medium',
+  haptics: 'normal',
+  soundsOn: false,
+  reduceMotion: false,
+  feedbackMs: 300,
+  confirmClear: false,
+  confirmSwap: false,
+  longPress: 'normal',
+  simplifiedUi: false,
+  activeProfile: 'default',
+};
+
+export interface SettingRange {
+  readonly min: number;
+  readonly max: number;
+  readonly step: number;
+}
+
+export const FONT_SCALE_RANGE: SettingRange = { min: 0.5, max: 1.5, step: 0.1 };
+export const FEEDBACK_MS_RANGE: SettingRange = { min: 100, max: 1000, step: 50 };
+
+export const LONG_PRESS_MS: Record<LongPressSpeed, number> = {
+  quick: 300,
+  normal: 500,
+  slow: 800,
+  very_slow: 1200,
+};
+
+export interface Preferences {
+  readonly settings: Settings;
+  /** The settings as the user last edited them, which the Custom profile brings back. */
+  readonly customSettings: Settings;
+}
+
+const PRESETS: Record<Exclude<AccessProfile, 'custom'>, Partial<Settings>> = {
+  low_sensory: {
+    haptics: 'gentle',
+    soundsOn: false,
+    reduceMotion: true,
+    highlightIntensity: 'low',
+    feedbackMs: 150,
+  },
+  high_visibility: {
+    haptics: 'strong',
+    highlightIntensity: 'high',
+    feedbackMs: 600,
+    longPress: 'slow',
+  },
+  focus: { simplifiedUi: true, confirmClear: true, confirmSwap: true, reduceMotion: true },
+};
+
+/** The settings that a profile sets; it leaves the others alone. */
+export function valuesOfProfile(profile: AccessProfile, custom: Settings): Partial<Settings> {
+  return profile === 'custom' ? custom : PRESETS[profile];
+}

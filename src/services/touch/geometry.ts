@@ -1,0 +1,28 @@
+import type { Point, Rect } from '@/types/geometry';
+
+export function distance(from: Point, to: Point): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+export function contains(rect: Rect, { x, y }: Point): boolean {
+  return x >= rect.x && x < rect.x + rect.width && y >= rect.y && y < rect.y + rect.height;
+}
+
+/** The key at a point. Each key owns half of the gap around it, so a near miss still counts. */
+export function keyAt<Key>(
+  rows: readonly (readonly Key[])[],
+  keypad: Rect,
+  gap: number,
+  point: Point
+): { key: Key; cell: Rect } | null {
+  const left = keypad.x - gap / 2;
+  const top = keypad.y - gap / 2;
+  const height = (keypad.height + gap) / rows.length;
+  const rowIndex = Math.floor((point.y - top) / height);
+  const row = rows[rowIndex] ?? [];
+  const width = (keypad.width + gap) / row.length;
+  const column = Math.floor((point.x - left) / width);
+  const key = row[column];
+  if (key === undefined) return null;
+  return { key, cell: { x: left + column * width, y: top + rowIndex * height, width, height } };
+}

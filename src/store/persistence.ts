@@ -1,0 +1,69 @@
+import { AppState } from 'react-native';
+import { shallow } from 'zustand/shallow';
+
+import {
+  openStoredItem,
+  storedCalculation,
+  storedHistory,
+  storedSettings,
+  type StoredItem,
+} from '@/services/storage';
+
+import { useStore, type StoreState } from '.';
+
+const SAVE_FAILED = "Couldn't save. New changes may be lost when the app closes.";
+
+type SaveIfNeeded = (retriesFailure: boolean) => Promise<void>;
+
+async function restore<Value extends Partial<StoreState>>(
+  item: StoredItem<Value>,
+  select: (state: StoreState) => Value
+): Promise<SaveIfNeeded> {
+  const { value, save } = await openStoredItem(item);
+  useStore.setState(value);
+
+  let lastTried = value;
+  let hasFailed = false;
+  return async (retriesFailure) => {
+    const current = select(useStore.getState());
+    if (shallow(current, lastTried) && !(hasFailed && retriesFailure)) return;
+    lastTried = current;
+    hasFailed = true;
+    await save(current);
+    hasFailed = false;
+  };
+}
+
+/** Reads every key into the store, then saves each as it changes. Resolves to a way to stop. */
+export async function restoreAndKeepSaved(): Promise<() => void> {
+  const savers = await Promise.all([
+    restore(storedSettings, ({ settings, customSettings }) => ({ settings, customSettings })),
+    restore(storedHistory, ({ history }) => ({ history })),
+    restore(storedCalculation, ({ calculation }) => ({ calculation })),
+  ]);
+
+  let hasWarned = false;
+  function warnOnce(): void {
+    if (!hasWarned) useStore.getState().showToast(SAVE_FAILED);
+    hasWarned = true;
+  }
+
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function saveChanges(retriesFailures: boolean): void {
+    clearTimeout(timer);
+    timer = undefined;
+    for (const saveIfNeeded of savers) saveIfNeeded(retriesFailures).catch(warnOnce);
+  }
+
+  // Saving waits one turn, so that the display is never behind a write.
+  const unsubscribe = useStore.subscribe(() => {
+    timer ??= setTimeout(() => saveChanges(false), 0);
+  });
+  const leaving = AppState.addEventListener('change', () => saveChanges(true));
+
+  return () => {
+    unsubscribe();
+    leaving.remove();
+    saveChanges(true);
+  };
+}

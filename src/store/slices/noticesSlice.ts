@@ -1,0 +1,31 @@
+import type { StateCreator } from 'zustand';
+
+export interface Question {
+  readonly title: string;
+  readonly detail?: string;
+  readonly confirmLabel: string;
+  readonly onConfirm: () => void;
+}
+
+export interface NoticesSlice {
+  question: Question | null;
+  /** An object, so that the same message twice is still a change. */
+  toast: { readonly message: string } | null;
+  askToConfirm: (question: Question) => void;
+  answerQuestion: (isConfirmed: boolean) => void;
+  showToast: (message: string) => void;
+  hideToast: () => void;
+}
+
+export const noticesSlice: StateCreator<NoticesSlice> = (set, get) => ({
+  question: null,
+  toast: null,
+  askToConfirm: (question) => set({ question }),
+  answerQuestion: (isConfirmed) => {
+    const { question } = get();
+    set({ question: null });
+    if (isConfirmed) question?.onConfirm();
+  },
+  showToast: (message) => set({ toast: { message } }),
+  hideToast: () => set({ toast: null }),
+});

@@ -1,0 +1,41 @@
+import { useLocales } from 'expo-localization';
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { numberFormatOf, type NumberFormat } from '@/services/numbers';
+import { useStore } from '@/store';
+
+import { PALETTES, type Theme } from './palettes';
+import { SYSTEM_SCALE_CAP } from './scales';
+
+/** Everything that decides how text and numbers are drawn. */
+export interface Look {
+  readonly theme: Theme;
+  readonly fontScale: number;
+  /** The system's text scale, capped for text that has a fixed space. */
+  readonly systemScale: number;
+  /** Both scales together. */
+  readonly fittedScale: number;
+  readonly numberFormat: NumberFormat;
+}
+
+const LookContext = createContext<Look | null>(null);
+
+export function LookProvider({ children }: { children: ReactNode }): ReactElement {
+  const theme = useStore(({ settings }) => PALETTES[settings.themeId]);
+  const fontScale = useStore(({ settings }) => settings.fontScale);
+  const systemScale = Math.min(useWindowDimensions().fontScale, SYSTEM_SCALE_CAP.fitted);
+  const [locale] = useLocales();
+  const numberFormat = useMemo(() => numberFormatOf(locale!), [locale]);
+  const look = useMemo(
+    () => ({ theme, fontScale, systemScale, fittedScale: fontScale * systemScale, numberFormat }),
+    [theme, fontScale, systemScale, numberFormat]
+  );
+  return <LookContext value={look}>{children}</LookContext>;
+}
+
+export function useLook(): Look {
+  const look = useContext(LookContext);
+  if (!look) throw new Error('useLook needs a LookProvider above it');
+  return look;
+}

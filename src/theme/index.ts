@@ -1,0 +1,4 @@
+export * from './faces';
+export * from './LookProvider';
+export * from './palettes';
+export * from './scales';

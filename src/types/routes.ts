@@ -1,0 +1,19 @@
+export type TabRoutes = {
+  Calculator: undefined;
+  Converter: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: undefined;
+  History: undefined;
+  Profiles: undefined;
+  CurrencyPicker: { side: 'fromCode' | 'toCode' };
+};
+
+declare global {
+  // React Navigation types useNavigation through this global.
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes, TabRoutes {}
+  }
+}
