@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { labelSize, SMALLEST_TARGET } from '@/services/layout';
-import { faceOf, ICON_SIZE, ICON_STROKE, paint, radius, space, typeSize, useLook } from '@/theme';
+import { faceOf, paint, radius, space, typeSize, useLook } from '@/theme';
 
+import { Glyph } from './Glyph';
 import { ScaledText } from './ScaledText';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -20,7 +21,7 @@ interface ActionButtonProps extends TouchableProps {
 export function ActionButton({
   label,
   text = label,
-  icon: Icon,
+  icon,
   kind = 'plain',
   isCompact,
   style,
@@ -29,7 +30,7 @@ export function ActionButton({
   const { theme, fittedScale } = useLook();
   const face = faceOf(theme, kind);
   const compactSize = (word: string): number =>
-    labelSize(word, SMALLEST_TARGET - space.tiny, typeSize.caption * fittedScale);
+    labelSize(word, SMALLEST_TARGET - space.tiny, typeSize.caption * Math.min(fittedScale, 1));
 
   return (
     <Touchable
@@ -37,9 +38,7 @@ export function ActionButton({
       label={label}
       style={[styles.button, isCompact ? styles.compact : text && styles.wide, paint(face), style]}
     >
-      {Icon && (
-        <Icon color={face.ink} size={ICON_SIZE} strokeWidth={ICON_STROKE} style={styles.icon} />
-      )}
+      {icon && <Glyph icon={icon} color={face.ink} />}
       {text && (
         <ScaledText
           size={isCompact ? compactSize(text) : 'body'}
@@ -58,6 +57,5 @@ const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.large },
   wide: { flexDirection: 'row', gap: space.small, padding: space.small },
   compact: { width: SMALLEST_TARGET },
-  icon: { flexShrink: 0 },
   text: { flexShrink: 1, textAlign: 'center' },
 });

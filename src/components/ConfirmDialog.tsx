@@ -61,7 +61,11 @@ function OpenDialog({ question }: { question: Question }): ReactElement {
             <ScaledText role="heading" size="heading" weight="heavy" style={styles.centred}>
               {title}
             </ScaledText>
-            {detail && <ScaledText style={styles.centred}>{detail}</ScaledText>}
+            {detail && (
+              <ScaledText size="caption" style={styles.centred}>
+                {detail}
+              </ScaledText>
+            )}
           </ScrollView>
           <View style={styles.buttons}>
             <ActionButton

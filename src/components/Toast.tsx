@@ -6,8 +6,9 @@ import { useTabArea } from '@/hooks/useTabArea';
 import { announce } from '@/services/feedback';
 import { isWide, SMALLEST_TARGET } from '@/services/layout';
 import { useStore } from '@/store';
-import { ICON_SIZE, ICON_STROKE, radius, space, stroke, typeSize, useLook } from '@/theme';
+import { radius, space, stroke, typeSize, useLook } from '@/theme';
 
+import { Glyph } from './Glyph';
 import { ScaledText } from './ScaledText';
 
 const SHORTEST_MS = 2500;
@@ -44,7 +45,7 @@ export function Toast(): ReactElement | null {
         { backgroundColor: theme.foreground, borderColor: theme.background },
       ]}
     >
-      <Info color={theme.background} size={ICON_SIZE} strokeWidth={ICON_STROKE} />
+      <Glyph icon={Info} color={theme.background} />
       <ScaledText
         size={(typeSize.caption + 2) * fittedScale}
         weight="heavy"

@@ -4,6 +4,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
 import { CalculatorScreen } from '@/screens/CalculatorScreen';
+import { HistoryScreen } from '@/screens/HistoryScreen';
+import { ProfilesScreen } from '@/screens/ProfilesScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
 import { selectReducesMotion, useStore } from '@/store';
 import { useLook } from '@/theme';
 import type { StackRoutes, TabRoutes } from '@/types/routes';
@@ -17,6 +20,7 @@ function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Calculator" component={CalculatorScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }
@@ -44,6 +48,8 @@ export function Routes(): ReactElement {
     <NavigationContainer theme={navigatorTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="Profiles" component={ProfilesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -6,11 +6,12 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { Glyph } from '@/components/Glyph';
 import { ScaledText } from '@/components/ScaledText';
 import { Touchable } from '@/components/Touchable';
 import { useTabArea } from '@/hooks/useTabArea';
 import { labelSize } from '@/services/layout';
-import { ICON_SIZE, radius, space, TAB_BAR_HEIGHT, typeSize, useLook } from '@/theme';
+import { radius, space, TAB_BAR_HEIGHT, typeSize, useLook } from '@/theme';
 import type { TabRoutes } from '@/types/routes';
 
 const ICONS: Record<keyof TabRoutes, LucideIcon> = { Calculator, Converter: Coins, Settings };
@@ -31,7 +32,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       style={[styles.bar, { marginLeft: area.x, width: area.width, paddingBottom: insets.bottom }]}
     >
       {state.routes.map(({ key, name }, index) => {
-        const Icon = ICONS[name as keyof TabRoutes];
         const isSelected = index === state.index;
         const ink = isSelected ? theme.foreground : theme.muted;
         return (
@@ -45,10 +45,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={styles.tab}
           >
             <View style={[styles.pill, isSelected && { backgroundColor: theme.accent }]}>
-              <Icon
+              <Glyph
+                icon={ICONS[name as keyof TabRoutes]}
                 color={isSelected ? theme.accentText : ink}
-                size={ICON_SIZE}
-                strokeWidth={2.25}
               />
             </View>
             <ScaledText size={size} weight={isSelected ? 'heavy' : 'plain'} color={ink}>

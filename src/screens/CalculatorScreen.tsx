@@ -6,7 +6,7 @@ import { KeypadFrame } from '@/components/keypad/KeypadFrame';
 import { useTabArea } from '@/hooks/useTabArea';
 import { isWide, layOutKeypad } from '@/services/layout';
 
-const UPRIGHT = { rows: 5, columns: 4, heightShare: 0.6 } as const;
+const UPRIGHT = { rows: 5, columns: 4, heightShare: 0.565 } as const;
 const REFLOWED = { ...UPRIGHT, rows: 4, columns: 5 } as const;
 const REFLOW_BELOW_HEIGHT = 400;
 

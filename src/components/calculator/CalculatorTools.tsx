@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +11,7 @@ import { toDecimal, valueOfEntry } from '@/services/numbers';
 import { useStore } from '@/store';
 
 export function CalculatorTools({ isCompact }: { isCompact: boolean }): ReactElement {
+  const navigation = useNavigation();
   const copy = useCopy();
   const shared = { isCompact, style: !isCompact && styles.wide };
 
@@ -19,6 +22,13 @@ export function CalculatorTools({ isCompact }: { isCompact: boolean }): ReactEle
 
   return (
     <>
+      <ActionButton
+        {...shared}
+        testID="open-history"
+        label="History"
+        icon={History}
+        onPress={() => navigation.navigate('History')}
+      />
       <ActionButton {...shared} testID="calc-copy" label="Copy" icon={Copy} onPress={copyDisplay} />
     </>
   );

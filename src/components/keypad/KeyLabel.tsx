@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { Glyph } from '@/components/Glyph';
 import { ScaledText } from '@/components/ScaledText';
 import { labelSize } from '@/services/layout';
-import { ICON_STROKE, space, useLook } from '@/theme';
+import { space, useLook } from '@/theme';
 import type { Size } from '@/types/geometry';
 
 import type { KeySpec } from './keySpec';
@@ -23,7 +24,7 @@ const SMALL_SIGN = /[+−×÷=.,]/;
 const SMALL_SIGN_LIFT = 0.08;
 
 export function KeyLabel({ spec, keySize, color }: KeyLabelProps): ReactElement {
-  const { symbol, icon: Icon, caption } = spec;
+  const { symbol, icon, caption } = spec;
   const { fittedScale } = useLook();
   const side = Math.min(keySize.width, keySize.height);
   const isSmallSign = SMALL_SIGN.test(symbol ?? '');
@@ -32,14 +33,7 @@ export function KeyLabel({ spec, keySize, color }: KeyLabelProps): ReactElement 
 
   return (
     <>
-      {Icon && (
-        <Icon
-          color={color}
-          size={caption ? size * 0.65 : size}
-          strokeWidth={ICON_STROKE}
-          style={RAISED}
-        />
-      )}
+      {icon && <Glyph icon={icon} color={color} size={caption ? size * 0.65 : size} />}
       {caption && (
         <ScaledText
           size={labelSize(caption, keySize.width - space.medium, size * 0.45)}
@@ -62,6 +56,3 @@ export function KeyLabel({ spec, keySize, color }: KeyLabelProps): ReactElement 
     </>
   );
 }
-
-// On the web an icon is not positioned, so the highlight would otherwise be drawn over it.
-const RAISED = { position: 'relative' } as const;

@@ -3,8 +3,8 @@ import type { Size } from '@/types/geometry';
 
 import { fitText, NUMBER_LINE_HEIGHT } from './textFit';
 
-const SMALLEST_BASE = 48;
-const LARGER_BASES = [112, 96, 80, 72, 64, 56];
+export const SMALLEST_DISPLAY_SIZE = 48;
+const LARGER_BASES = [112, 96, 80, 72, 64, 60, 56, 52];
 const TESTED_TEXTS = [
   '0',
   '−90,00,00,00,00,00,000',
@@ -20,5 +20,5 @@ export function displayBaseSize({ width, height }: Size, systemScale: number): n
       const fit = fitText(text, { width, fontSize, groupMark: ',', rounded: /\d/.test(text) });
       return fit.lines.length * fit.fontSize * NUMBER_LINE_HEIGHT <= height;
     });
-  return LARGER_BASES.find(holdsEverything) ?? SMALLEST_BASE;
+  return LARGER_BASES.find(holdsEverything) ?? SMALLEST_DISPLAY_SIZE;
 }

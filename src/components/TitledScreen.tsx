@@ -1,0 +1,63 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTabArea } from '@/hooks/useTabArea';
+import { SMALLEST_TARGET } from '@/services/layout';
+import { space, stroke, useLook } from '@/theme';
+
+import { ActionButton } from './ActionButton';
+import { ScaledText } from './ScaledText';
+
+interface TitledScreenProps {
+  title: string;
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+export function TitledScreen({ title, onBack, children }: TitledScreenProps): ReactElement {
+  const { x, y, width } = useTabArea();
+  const { theme } = useLook();
+  // Without a way back this is a tab, whose content scrolls up to the tab bar.
+  const rule = !onBack && { borderBottomWidth: stroke.thin, borderColor: theme.edge };
+  return (
+    <View style={[styles.screen, rule, { marginTop: y, marginLeft: x, width }]}>
+      <View style={styles.header}>
+        {onBack && (
+          <ActionButton
+            testID="nav-back"
+            label="Back"
+            text={null}
+            icon={ChevronLeft}
+            onPress={onBack}
+          />
+        )}
+        <ScaledText
+          role="heading"
+          aria-level={1}
+          size="heading"
+          weight="heavy"
+          style={styles.title}
+        >
+          {title}
+        </ScaledText>
+        {onBack && <View style={styles.counterweight} />}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SMALLEST_TARGET,
+    paddingHorizontal: space.medium,
+    paddingVertical: space.small,
+  },
+  title: { flexGrow: 1, flexShrink: 1, textAlign: 'center' },
+  // Centres the title, and is the first to give way when the title needs the room.
+  counterweight: { width: SMALLEST_TARGET, flexShrink: 1000 },
+});

@@ -1,0 +1,99 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { ActionButton } from '@/components/ActionButton';
+import { Card } from '@/components/Card';
+import { ScaledText } from '@/components/ScaledText';
+import { WrappedLines } from '@/components/WrappedLines';
+import { useContentWidth } from '@/hooks/useContentWidth';
+import { useDeleteGesture } from '@/hooks/useDeleteGesture';
+import { localTime } from '@/services/dates';
+import { writeHistoryEntry, type HistoryEntry } from '@/services/history';
+import { fitText, SMALLEST_TARGET } from '@/services/layout';
+import { inWords, localise } from '@/services/numbers';
+import { useStore } from '@/store';
+import { space, stroke, useLook } from '@/theme';
+
+const ANSWER_SIZE = 32;
+const BESIDE_TEXT = SMALLEST_TARGET + space.small + 2 * (space.medium + stroke.thin);
+
+interface HistoryRowProps {
+  entry: HistoryEntry;
+  onRecall: (entry: HistoryEntry) => void;
+}
+
+export const HistoryRow = memo(function HistoryRow({
+  entry,
+  onRecall,
+}: HistoryRowProps): ReactElement {
+  const { theme, numberFormat, fittedScale } = useLook();
+  const { sum, answer } = writeHistoryEntry(entry);
+  const time = localTime(entry.createdAt);
+  const words = inWords(`${sum} ${answer}`, numberFormat);
+  const shown = localise(`${sum} ${answer}`, numberFormat);
+  const fit = fitText(localise(answer, numberFormat), {
+    width: useContentWidth() - BESIDE_TEXT,
+    fontSize: ANSWER_SIZE * fittedScale,
+    groupMark: numberFormat.groupMark,
+  });
+
+  const offerDelete = useCallback(() => {
+    const { askToConfirm, deleteHistoryEntry, showToast } = useStore.getState();
+    askToConfirm({
+      title: 'Delete this calculation?',
+      detail: shown,
+      confirmLabel: 'Delete',
+      onConfirm: () => {
+        deleteHistoryEntry(entry.id);
+        showToast('Deleted');
+      },
+    });
+  }, [entry.id, shown]);
+  const { gesture, slideStyle, rowProps } = useDeleteGesture(offerDelete);
+
+  // A mouse that has swiped or held the row still clicks it as it lets go.
+  function recall(): void {
+    if (!useStore.getState().question) onRecall(entry);
+  }
+
+  return (
+    <View style={styles.row}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View {...rowProps} style={[styles.fill, slideStyle]}>
+          <Card
+            testID="history-entry"
+            label={`${words}. ${time}`}
+            onPress={recall}
+            style={styles.card}
+          >
+            <ScaledText weight="heavy">
+              {`${localise(sum, numberFormat)} `}
+              <ScaledText size={fit.fontSize} weight="heavy">
+                <WrappedLines lines={fit.lines} />
+              </ScaledText>
+            </ScaledText>
+            <ScaledText size="caption" color={theme.muted}>
+              {time}
+            </ScaledText>
+          </Card>
+        </Animated.View>
+      </GestureDetector>
+      <ActionButton
+        testID="history-delete"
+        label={`Delete ${words}`}
+        text={null}
+        icon={Trash}
+        onPress={offerDelete}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.small, marginTop: space.small },
+  fill: { flex: 1 },
+  card: { flexDirection: 'column', alignItems: 'stretch', gap: space.tiny },
+});

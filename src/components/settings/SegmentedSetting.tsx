@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Choice } from '@/components/Choice';
+import { ScaledText } from '@/components/ScaledText';
+import { useColumnCount } from '@/hooks/useColumnCount';
+import { useStore } from '@/store';
+import { faceOf, useLook } from '@/theme';
+import type { Settings } from '@/types/settings';
+
+import { cellStyle, ChoiceGrid } from './ChoiceGrid';
+import { SETTING_TITLES, valueInWords } from './settingWords';
+
+type SegmentedName = 'highlightIntensity' | 'haptics' | 'longPress';
+
+interface SegmentedSettingProps<Name extends SegmentedName> {
+  name: Name;
+  options: readonly Settings[Name][];
+}
+
+export function SegmentedSetting<Name extends SegmentedName>({
+  name,
+  options,
+}: SegmentedSettingProps<Name>): ReactElement {
+  const { theme } = useLook();
+  const chosen = useStore(({ settings }) => settings[name]);
+  const changeSetting = useStore((state) => state.changeSetting);
+  const wordsFor = (option: Settings[Name]): string => valueInWords(name, option);
+  const evenSplits = [options.length, options.length / 2].filter(Number.isInteger);
+  const columns = useColumnCount(options.map(wordsFor), evenSplits);
+
+  return (
+    <ChoiceGrid title={SETTING_TITLES[name]}>
+      {options.map((option) => {
+        const face = faceOf(theme, option === chosen ? 'primary' : 'plain');
+        return (
+          <Choice
+            key={option}
+            testID={`${name}-${option}`}
+            label={`${SETTING_TITLES[name]}: ${wordsFor(option)}`}
+            isChosen={option === chosen}
+            face={face}
+            onPress={() => changeSetting(name, option)}
+            style={cellStyle(columns)}
+          >
+            <ScaledText weight="heavy" color={face.ink} style={styles.centred}>
+              {wordsFor(option)}
+            </ScaledText>
+          </Choice>
+        );
+      })}
+    </ChoiceGrid>
+  );
+}
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

@@ -1,0 +1,84 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Choice } from '@/components/Choice';
+import { ScaledText } from '@/components/ScaledText';
+import { useColumnCount } from '@/hooks/useColumnCount';
+import { useStore } from '@/store';
+import { faceOf, paint, PALETTES, radius, space, stroke, typeSize, type Theme } from '@/theme';
+
+import { cellStyle, ChoiceGrid } from './ChoiceGrid';
+import { SETTING_TITLES } from './settingWords';
+
+const ALL_THEMES = Object.values(PALETTES);
+const SAMPLE_KEYS = [
+  { symbol: '7', kind: 'plain' },
+  { symbol: '+', kind: 'operator' },
+  { symbol: '=', kind: 'primary' },
+] as const;
+const SAMPLE_SIZE = 36;
+
+const SampleKeys = memo(function SampleKeys({ theme }: { theme: Theme }): ReactElement {
+  return (
+    <View style={styles.samples}>
+      {SAMPLE_KEYS.map(({ symbol, kind }) => {
+        const face = faceOf(theme, kind);
+        return (
+          <View key={kind} style={[styles.sample, kind !== 'plain' && styles.round, paint(face)]}>
+            <ScaledText size={typeSize.body} weight="heavy" color={face.ink}>
+              {symbol}
+            </ScaledText>
+          </View>
+        );
+      })}
+    </View>
+  );
+});
+
+/** Each swatch is drawn in its own theme. */
+export function ThemeSetting(): ReactElement {
+  const chosen = useStore(({ settings }) => settings.themeId);
+  const changeSetting = useStore((state) => state.changeSetting);
+  const columns = useColumnCount(
+    ALL_THEMES.map(({ name }) => name),
+    [2]
+  );
+
+  return (
+    <ChoiceGrid title={SETTING_TITLES.themeId}>
+      {ALL_THEMES.map((theme) => (
+        <Choice
+          key={theme.id}
+          testID={`themeId-${theme.id}`}
+          label={theme.name}
+          isChosen={theme.id === chosen}
+          face={{ ...faceOf(theme, 'plain'), fill: theme.background }}
+          onPress={() => changeSetting('themeId', theme.id)}
+          style={[
+            cellStyle(columns),
+            theme.id === chosen && [styles.chosen, { borderColor: theme.accent }],
+          ]}
+        >
+          <SampleKeys theme={theme} />
+          <ScaledText weight="heavy" color={theme.foreground} style={styles.name}>
+            {theme.name}
+          </ScaledText>
+        </Choice>
+      ))}
+    </ChoiceGrid>
+  );
+}
+
+const styles = StyleSheet.create({
+  chosen: { borderWidth: stroke.thick, padding: space.small + stroke.thin - stroke.thick },
+  samples: { flexDirection: 'row', gap: space.tiny },
+  sample: {
+    width: SAMPLE_SIZE,
+    height: SAMPLE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.small,
+  },
+  round: { borderRadius: SAMPLE_SIZE / 2 },
+  name: { textAlign: 'center' },
+});

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { EmptyNote } from '@/components/EmptyNote';
+import { HistoryRow } from '@/components/history/HistoryRow';
+import { TitledScreen } from '@/components/TitledScreen';
+import { askToClearHistory } from '@/hooks/askToClearHistory';
+import { useColumnStyle } from '@/hooks/useColumnStyle';
+import { describeCalculation } from '@/services/calculator';
+import { announce } from '@/services/feedback';
+import type { HistoryEntry } from '@/services/history';
+import { useStore } from '@/store';
+import { useLook } from '@/theme';
+
+export function HistoryScreen(): ReactElement {
+  const navigation = useNavigation();
+  const history = useStore((state) => state.history);
+  const { numberFormat } = useLook();
+
+  const recall = useCallback(
+    (entry: HistoryEntry) => {
+      useStore.getState().recall(entry);
+      announce(describeCalculation(useStore.getState().calculation, numberFormat));
+      navigation.goBack();
+    },
+    [navigation, numberFormat]
+  );
+
+  return (
+    <TitledScreen title="History" onBack={navigation.goBack}>
+      <FlatList
+        data={history}
+        renderItem={({ item }) => <HistoryRow entry={item} onRecall={recall} />}
+        initialNumToRender={7}
+        windowSize={7}
+        contentContainerStyle={useColumnStyle()}
+        ListHeaderComponent={
+          history.length > 0 ? (
+            <ActionButton testID="history-clear" label="Clear all" onPress={askToClearHistory} />
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyNote title="No calculations yet" advice="Press = and your sum is kept here." />
+        }
+      />
+    </TitledScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { SectionTitle } from '@/components/SectionTitle';
+import { ProfilesLink } from '@/components/settings/ProfilesLink';
+import { RangeSetting } from '@/components/settings/RangeSetting';
+import { SegmentedSetting } from '@/components/settings/SegmentedSetting';
+import { TextSizePreview } from '@/components/settings/TextSizePreview';
+import { ThemeSetting } from '@/components/settings/ThemeSetting';
+import { ToggleSetting } from '@/components/settings/ToggleSetting';
+import { TitledScreen } from '@/components/TitledScreen';
+import { askToClearHistory } from '@/hooks/askToClearHistory';
+import { useColumnStyle } from '@/hooks/useColumnStyle';
+import { FEEDBACK_MS_RANGE, FONT_SCALE_RANGE } from '@/services/settings';
+import { space } from '@/theme';
+import { HAPTIC_LEVELS, HIGHLIGHT_LEVELS, LONG_PRESS_SPEEDS } from '@/types/settings';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <TitledScreen title="Settings">
+      <ScrollView contentContainerStyle={useColumnStyle(space.large)}>
+        <ProfilesLink />
+
+        <SectionTitle title="Appearance" />
+        <RangeSetting name="fontScale" range={FONT_SCALE_RANGE} />
+        <TextSizePreview />
+        <ThemeSetting />
+        <SegmentedSetting name="highlightIntensity" options={HIGHLIGHT_LEVELS} />
+        <ToggleSetting name="simplifiedUi" hint="Hides History and Copy on the Calculator" />
+
+        <SectionTitle title="Sensory" />
+        <SegmentedSetting name="haptics" options={HAPTIC_LEVELS} />
+        <ToggleSetting name="soundsOn" />
+        <ToggleSetting name="reduceMotion" />
+        <RangeSetting name="feedbackMs" range={FEEDBACK_MS_RANGE} />
+
+        <SectionTitle title="Safety" />
+        <ToggleSetting name="confirmClear" />
+        <ToggleSetting name="confirmSwap" />
+        <SegmentedSetting name="longPress" options={LONG_PRESS_SPEEDS} />
+
+        <SectionTitle title="Data" />
+        <ActionButton
+          testID="settings-clear-history"
+          label="Clear history"
+          icon={Trash}
+          onPress={askToClearHistory}
+        />
+      </ScrollView>
+    </TitledScreen>
+  );
+}
