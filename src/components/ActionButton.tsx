@@ -13,6 +13,7 @@ interface ActionButtonProps extends TouchableProps {
   /** The words on the button, if they are fewer than its spoken label; null for none. */
   text?: string | null;
   icon?: LucideIcon;
+  isIconFilled?: boolean;
   kind?: 'plain' | 'primary';
   /** A square with its word under its icon, for where space is short. */
   isCompact?: boolean;
@@ -22,6 +23,7 @@ export function ActionButton({
   label,
   text = label,
   icon,
+  isIconFilled,
   kind = 'plain',
   isCompact,
   style,
@@ -38,7 +40,7 @@ export function ActionButton({
       label={label}
       style={[styles.button, isCompact ? styles.compact : text && styles.wide, paint(face), style]}
     >
-      {icon && <Glyph icon={icon} color={face.ink} />}
+      {icon && <Glyph icon={icon} color={face.ink} isFilled={isIconFilled} />}
       {text && (
         <ScaledText
           size={isCompact ? compactSize(text) : 'body'}

@@ -37,7 +37,10 @@ export function TitledScreen({ title, onBack, children }: TitledScreenProps): Re
           aria-level={1}
           size="heading"
           weight="heavy"
-          style={styles.title}
+          style={[
+            styles.title,
+            { maxWidth: width - 2 * space.medium - (onBack ? SMALLEST_TARGET : 0) },
+          ]}
         >
           {title}
         </ScaledText>
@@ -57,7 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.medium,
     paddingVertical: space.small,
   },
-  title: { flexGrow: 1, flexShrink: 1, textAlign: 'center' },
-  // Centres the title, and is the first to give way when the title needs the room.
-  counterweight: { width: SMALLEST_TARGET, flexShrink: 1000 },
+  title: { flexGrow: 1, flexShrink: 0, textAlign: 'center' },
+  // Centres the title, and gives way when the title needs the room.
+  counterweight: { width: SMALLEST_TARGET, flexShrink: 1 },
 });

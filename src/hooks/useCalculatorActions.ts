@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import {
@@ -9,11 +10,12 @@ import {
   type CalculatorKey,
 } from '@/services/calculator';
 import { announce } from '@/services/feedback';
-import type { Entry, NumberFormat } from '@/services/numbers';
+import type { NumberFormat } from '@/services/numbers';
 import { useStore } from '@/store';
 import { useLook } from '@/theme';
 
 import type { KeypadActions, KeyResponse } from './keyResponse';
+import { useConverterActions } from './useConverterActions';
 
 export type CalculatorAction = CalculatorKey | 'convert';
 
@@ -47,20 +49,24 @@ function wouldRefuse(action: CalculatorAction): boolean {
   return pressKey(calculation, action).refusal !== undefined;
 }
 
-export function useCalculatorActions(
-  sendToConverter: (number: Entry) => KeyResponse
-): KeypadActions<CalculatorAction> {
+export function useCalculatorActions(): KeypadActions<CalculatorAction> {
   const { numberFormat } = useLook();
+  const navigation = useNavigation();
+  const { describe } = useConverterActions();
+
   return useMemo(() => {
     function press(action: CalculatorAction): KeyResponse {
       if (action === 'clear') return clear();
       if (action !== 'convert') return enter(action, numberFormat);
 
-      const { calculation } = useStore.getState();
+      const { calculation, receiveAmount } = useStore.getState();
       if (calculation.failure) return enter('backspace', numberFormat);
       const number = displayedNumber(calculation);
-      return number ? sendToConverter(number) : NO_NUMBER;
+      if (!number) return NO_NUMBER;
+      receiveAmount(number);
+      navigation.navigate('Converter');
+      return { words: describe() };
     }
     return { press, wouldRefuse };
-  }, [numberFormat, sendToConverter]);
+  }, [describe, navigation, numberFormat]);
 }

@@ -4,6 +4,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
 import { CalculatorScreen } from '@/screens/CalculatorScreen';
+import { ConverterScreen } from '@/screens/ConverterScreen';
+import { CurrencyPickerScreen } from '@/screens/CurrencyPickerScreen';
 import { HistoryScreen } from '@/screens/HistoryScreen';
 import { ProfilesScreen } from '@/screens/ProfilesScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
@@ -20,6 +22,7 @@ function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Calculator" component={CalculatorScreen} />
+      <Tab.Screen name="Converter" component={ConverterScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
@@ -50,6 +53,7 @@ export function Routes(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Profiles" component={ProfilesScreen} />
+        <Stack.Screen name="CurrencyPicker" component={CurrencyPickerScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

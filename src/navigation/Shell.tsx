@@ -6,6 +6,7 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Toast } from '@/components/Toast';
 import { useKeyClick } from '@/hooks/useKeyClick';
 import { usePageStyle } from '@/hooks/usePageStyle';
+import { useRateRefresh } from '@/hooks/useRateRefresh';
 import { useSystemMotion } from '@/hooks/useSystemMotion';
 import { touchRelayProps } from '@/services/touch';
 import { useLook } from '@/theme';
@@ -17,6 +18,7 @@ export function Shell(): ReactElement {
   const { theme } = useLook();
   useKeyClick();
   usePageStyle();
+  useRateRefresh();
   useSystemMotion();
 
   return (

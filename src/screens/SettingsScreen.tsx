@@ -6,6 +6,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { SectionTitle } from '@/components/SectionTitle';
 import { ProfilesLink } from '@/components/settings/ProfilesLink';
 import { RangeSetting } from '@/components/settings/RangeSetting';
+import { RatesSetting } from '@/components/settings/RatesSetting';
 import { SegmentedSetting } from '@/components/settings/SegmentedSetting';
 import { TextSizePreview } from '@/components/settings/TextSizePreview';
 import { ThemeSetting } from '@/components/settings/ThemeSetting';
@@ -40,6 +41,9 @@ export function SettingsScreen(): ReactElement {
         <ToggleSetting name="confirmClear" />
         <ToggleSetting name="confirmSwap" />
         <SegmentedSetting name="longPress" options={LONG_PRESS_SPEEDS} />
+
+        <SectionTitle title="Currencies" />
+        <RatesSetting />
 
         <SectionTitle title="Data" />
         <ActionButton

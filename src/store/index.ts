@@ -1,22 +1,28 @@
 import { create } from 'zustand';
 
 import { calculatorSlice, type CalculatorSlice } from './slices/calculatorSlice';
+import { converterSlice, type ConverterSlice } from './slices/converterSlice';
 import { deviceSlice, type DeviceSlice } from './slices/deviceSlice';
 import { historySlice, type HistorySlice } from './slices/historySlice';
 import { noticesSlice, type NoticesSlice } from './slices/noticesSlice';
+import { ratesSlice, type RatesSlice } from './slices/ratesSlice';
 import { settingsSlice, type SettingsSlice } from './slices/settingsSlice';
 
 export type StoreState = CalculatorSlice &
+  ConverterSlice &
   DeviceSlice &
   HistorySlice &
   NoticesSlice &
+  RatesSlice &
   SettingsSlice;
 
 export const useStore = create<StoreState>()((...store) => ({
   ...calculatorSlice(...store),
+  ...converterSlice(...store),
   ...deviceSlice(...store),
   ...historySlice(...store),
   ...noticesSlice(...store),
+  ...ratesSlice(...store),
   ...settingsSlice(...store),
 }));
 

@@ -4,7 +4,9 @@ import { shallow } from 'zustand/shallow';
 import {
   openStoredItem,
   storedCalculation,
+  storedConverter,
   storedHistory,
+  storedRates,
   storedSettings,
   type StoredItem,
 } from '@/services/storage';
@@ -40,6 +42,8 @@ export async function restoreAndKeepSaved(): Promise<() => void> {
     restore(storedSettings, ({ settings, customSettings }) => ({ settings, customSettings })),
     restore(storedHistory, ({ history }) => ({ history })),
     restore(storedCalculation, ({ calculation }) => ({ calculation })),
+    restore(storedConverter, ({ converter }) => ({ converter })),
+    restore(storedRates, ({ snapshot }) => ({ snapshot })),
   ]);
 
   let hasWarned = false;

@@ -14,8 +14,10 @@ export interface Look {
   readonly fontScale: number;
   /** The system's text scale, capped for text that has a fixed space. */
   readonly systemScale: number;
-  /** Both scales together. */
+  /** Both scales together, as they act on text that has a fixed space. */
   readonly fittedScale: number;
+  /** Both scales together, as they act on text that is free to wrap. */
+  readonly flowingScale: number;
   readonly numberFormat: NumberFormat;
 }
 
@@ -24,13 +26,15 @@ const LookContext = createContext<Look | null>(null);
 export function LookProvider({ children }: { children: ReactNode }): ReactElement {
   const theme = useStore(({ settings }) => PALETTES[settings.themeId]);
   const fontScale = useStore(({ settings }) => settings.fontScale);
-  const systemScale = Math.min(useWindowDimensions().fontScale, SYSTEM_SCALE_CAP.fitted);
+  const deviceScale = useWindowDimensions().fontScale;
   const [locale] = useLocales();
   const numberFormat = useMemo(() => numberFormatOf(locale!), [locale]);
-  const look = useMemo(
-    () => ({ theme, fontScale, systemScale, fittedScale: fontScale * systemScale, numberFormat }),
-    [theme, fontScale, systemScale, numberFormat]
-  );
+  const look = useMemo(() => {
+    const systemScale = Math.min(deviceScale, SYSTEM_SCALE_CAP.fitted);
+    const fittedScale = fontScale * systemScale;
+    const flowingScale = fontScale * Math.min(deviceScale, SYSTEM_SCALE_CAP.flowing);
+    return { theme, fontScale, systemScale, fittedScale, flowingScale, numberFormat };
+  }, [theme, fontScale, deviceScale, numberFormat]);
   return <LookContext value={look}>{children}</LookContext>;
 }
 

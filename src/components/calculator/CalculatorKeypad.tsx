@@ -14,12 +14,10 @@ interface CalculatorKeypadProps {
   rowCount: 4 | 5;
 }
 
-const noConverter = (): { refusal: string } => ({ refusal: 'The converter is not available' });
-
 export function CalculatorKeypad({ layout, rowCount }: CalculatorKeypadProps): ReactElement {
   const { numberFormat } = useLook();
   const rows = useMemo(() => calculatorKeys(numberFormat, rowCount), [numberFormat, rowCount]);
-  const actions = useCalculatorActions(noConverter);
+  const actions = useCalculatorActions();
   const pending = useStore(({ calculation }) => pendingOperator(calculation));
   return (
     <Keypad

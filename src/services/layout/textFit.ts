@@ -38,9 +38,9 @@ export interface TextFit {
 
 function wrap(text: string, lineEm: number, groupMark: string): string[] {
   const groups: string[] = text.match(new RegExp(`[^${groupMark} ]+[${groupMark} ]?`, 'g')) ?? [];
-  // A group that is wider than a line breaks anywhere but inside an exponent.
+  // A group that is wider than a line breaks after every third digit, and never in an exponent.
   const pieces = groups.flatMap((group) =>
-    widthInEm(group) > lineEm ? (group.match(/e−?\d+|./g) ?? []) : group
+    widthInEm(group) > lineEm ? (group.match(/e−?\d+|\d{1,3}|./g) ?? []) : group
   );
   const lines: string[] = [];
   let line = '';
@@ -74,4 +74,8 @@ export function fitText(text: string, options: FitOptions): TextFit {
 /** The size at which a one-word label is whole in the given width. */
 export function labelSize(label: string, width: number, wantedSize: number): number {
   return Math.min(wantedSize, Math.floor(width / widthInEm(label)));
+}
+
+export function widestWordInEm(text: string): number {
+  return Math.max(...text.split(/[ -]/).map(widthInEm));
 }

@@ -1,0 +1,33 @@
+// Writes the currency table and the list of flag imports. Run it when ISO 4217 changes.
+import { writeFileSync } from 'node:fs';
+
+import { currencies } from 'countries-list/currencies';
+
+const FUNDS = ['BOV', 'CHE', 'CHW', 'CLF', 'COU', 'MXV', 'USN', 'UYI', 'UYW', 'VED'];
+/** Shared by several countries. Their first two letters would name other places' flags. */
+const REGIONAL = ['XAF', 'XCD', 'XCG', 'XOF', 'XPF'];
+
+const table = Object.entries(currencies)
+  .filter(([code, { withdrawn }]) => !withdrawn && !FUNDS.includes(code))
+  .filter(([code]) => !code.startsWith('X') || REGIONAL.includes(code))
+  .map(([code, { name, decimals }]) => ({
+    code,
+    name,
+    flag: REGIONAL.includes(code) ? '' : code.slice(0, 2),
+    decimals,
+  }))
+  .sort((one, other) => one.code.localeCompare(other.code));
+
+const flags = table.map(({ flag }) => flag).filter(Boolean);
+
+writeFileSync('src/services/currencies/currencyTable.json', JSON.stringify(table));
+writeFileSync(
+  'src/services/currencies/flagArt.ts',
+  `// Written by \`npm run currencies:update\`. One import a flag, since Metro drops no unused code.
+  ${flags.map((flag) => `import ${flag} from 'country-flag-icons/string/3x2/${flag}';`).join('\n')}
+
+  // prettier-ignore
+  export const FLAG_ART: Record<string, string> = {
+${flags.join(', ').replace(/(.{1,96})(?: |$)/g, '  $1\n')}};`
+);
+console.log(`${table.length} currencies`);

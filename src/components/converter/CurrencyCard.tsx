@@ -1,0 +1,75 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Glyph } from '@/components/Glyph';
+import { ScaledText } from '@/components/ScaledText';
+import type { TouchableProps } from '@/components/Touchable';
+import { NO_RATE } from '@/services/converter';
+import type { Currency } from '@/services/currencies';
+import { SMALLEST_TARGET, widestWordInEm } from '@/services/layout';
+import { useStore } from '@/store';
+import { space, typeSize, useLook } from '@/theme';
+
+import { Flag, FLAG_WIDTH } from './Flag';
+
+const BESIDE_NAME = FLAG_WIDTH + SMALLEST_TARGET + 4 * space.small;
+
+interface CurrencyCardProps extends Omit<TouchableProps, 'label'> {
+  currency: Currency;
+  /** Spoken before the currency. */
+  prefix?: string;
+  icon?: LucideIcon;
+  /** The width of the card's row, of which one button or icon takes a part. */
+  rowWidth: number;
+}
+
+export function CurrencyCard({
+  currency,
+  prefix,
+  icon,
+  rowWidth,
+  ...props
+}: CurrencyCardProps): ReactElement {
+  const { code, name, flag } = currency;
+  const { theme, flowingScale } = useLook();
+  const hasRate = useStore(({ snapshot }) => code in snapshot.rates);
+  const color = hasRate ? theme.foreground : theme.muted;
+  const label = [prefix, code, name, !hasRate && NO_RATE].filter(Boolean).join(', ');
+  const wordWidth =
+    widestWordInEm(hasRate ? name : `${name} ${NO_RATE}`) * typeSize.caption * flowingScale;
+  // Where a word would otherwise break in two, the name goes under the flag.
+  const isStacked = wordWidth > rowWidth - BESIDE_NAME;
+
+  return (
+    <Card
+      {...props}
+      label={label}
+      style={[styles.card, isStacked && styles.stacked, !hasRate && styles.withoutRate]}
+    >
+      <Flag flag={flag} />
+      <View style={!isStacked && styles.words}>
+        <ScaledText weight="heavy" color={color}>
+          {code}
+        </ScaledText>
+        <ScaledText size="caption" color={color}>
+          {name}
+        </ScaledText>
+        {!hasRate && (
+          <ScaledText size="caption" weight="heavy" color={color}>
+            {NO_RATE}
+          </ScaledText>
+        )}
+      </View>
+      {icon && !isStacked && <Glyph icon={icon} color={color} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: space.small, paddingHorizontal: space.small, paddingVertical: 2 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingVertical: space.small },
+  withoutRate: { borderStyle: 'dashed' },
+  words: { flex: 1 },
+});

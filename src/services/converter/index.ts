@@ -1,0 +1,96 @@
+import { currencyOf } from '@/services/currencies';
+import {
+  Decimal20,
+  EMPTY_ENTRY,
+  inWords,
+  operate,
+  rangeProblem,
+  SCIENTIFIC_FROM_EXPONENT,
+  toDecimal,
+  toFixedText,
+  valueOfEntry,
+  valueOfText,
+  withRoundingMark,
+  withTrueMinus,
+  writeEntry,
+  writeValue,
+  type Entry,
+  type ExactValue,
+  type NumberFormat,
+  type WrittenNumber,
+} from '@/services/numbers';
+import type { RateSnapshot } from '@/services/rates';
+
+export interface CurrencyPair {
+  readonly fromCode: string;
+  readonly toCode: string;
+}
+
+export interface ConverterState extends CurrencyPair {
+  readonly amount: Entry;
+  readonly favourites: readonly string[];
+}
+
+export const DEFAULT_CONVERTER: ConverterState = {
+  fromCode: 'USD',
+  toCode: 'EUR',
+  amount: EMPTY_ENTRY,
+  favourites: [],
+};
+
+export const NO_RATE = 'rate unavailable';
+const RATE_DIGITS = 4;
+
+type Rates = RateSnapshot['rates'];
+
+// A rate arrives as a JSON number, whose shortest decimal form is what the provider wrote.
+const valueOfRate = (rate: number): ExactValue => valueOfText(new Decimal20(rate).toFixed());
+
+function rateOf({ fromCode, toCode }: CurrencyPair, rates: Rates): ExactValue | null {
+  if (fromCode === toCode) return valueOfText('1');
+  const [from, to] = [rates[fromCode], rates[toCode]];
+  return from && to ? operate(valueOfRate(to), '/', valueOfRate(from)) : null;
+}
+
+export interface Conversion extends WrittenNumber {
+  /** The result for the clipboard; null when `text` is a message and not a number. */
+  readonly decimalText: string | null;
+}
+
+export function convert(state: ConverterState, rates: Rates): Conversion {
+  const rate = rateOf(state, rates);
+  if (!rate) return { text: NO_RATE, rounded: false, decimalText: null };
+
+  const value = operate(valueOfEntry(state.amount), '*', rate);
+  const fixed = toFixedText(value, currencyOf(state.toCode).decimals);
+  if (new Decimal20(fixed).e < SCIENTIFIC_FROM_EXPONENT) {
+    return { text: withTrueMinus(fixed), rounded: false, decimalText: fixed };
+  }
+
+  const problem = rangeProblem(value.fraction);
+  if (problem) return { text: problem, rounded: false, decimalText: null };
+  return { ...writeValue(value), decimalText: toDecimal(value).toString() };
+}
+
+/** Locale-free, with 4 decimals, or 4 significant digits below 1. */
+export function writeRateLine(pair: CurrencyPair, rates: Rates): string {
+  const rate = rateOf(pair, rates);
+  if (!rate) return `${pair.fromCode} to ${pair.toCode}: ${NO_RATE}`;
+  const exponent = toDecimal(rate).toSignificantDigits(RATE_DIGITS).e;
+  const places = Math.max(RATE_DIGITS, RATE_DIGITS - 1 - exponent);
+  return `1 ${pair.fromCode} = ${toFixedText(rate, places)} ${pair.toCode}`;
+}
+
+export function describeConversion(
+  state: ConverterState,
+  rates: Rates,
+  format: NumberFormat
+): string {
+  const say = (number: WrittenNumber, code: string): string =>
+    `${inWords(withRoundingMark(number), format)} ${currencyOf(code).name}`;
+  const amount = say(writeEntry(state.amount), state.fromCode);
+  const result = convert(state, rates);
+  return result.decimalText
+    ? `${amount} is ${say(result, state.toCode)}`
+    : `${amount}, ${result.text}`;
+}
