@@ -41,7 +41,8 @@ export function readHardwareKey(
   name: string,
   format: NumberFormat
 ): CalculatorKey | Refusal | undefined {
-  const key = name.normalize('NFKC'); // Full-width digits and signs.
+  // Full-width digits and signs only: normalising everything would read ² as 2.
+  const key = name.replace(/[！-～]/, (wide) => wide.normalize('NFKC'));
   if (markOf(key) !== markOf(format.groupMark)) return KEYS[key];
   return { refusal: `The decimal mark is a ${decimalMarkName(format)} (${format.decimalMark})` };
 }

@@ -32,5 +32,7 @@ export function lastPressedControl(): PressRecord['control'] | undefined {
 export function isBounce(owner: object, point: Point | undefined, isDoubleClick = false): boolean {
   if (!last || last.owner === owner) return false;
   if (!point || !last.point) return isDoubleClick;
-  return Date.now() - last.at < BOUNCE_MS && distance(last.point, point) < BOUNCE_DISTANCE;
+  // The clock can be set back, which must not make a spot on the screen deaf.
+  const isSoon = Math.abs(Date.now() - last.at) < BOUNCE_MS;
+  return isSoon && distance(last.point, point) < BOUNCE_DISTANCE;
 }

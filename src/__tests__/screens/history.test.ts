@@ -1,0 +1,68 @@
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { launch, press, restart, textOf, textsOf, type } from '../support/app';
+import { device } from '../support/device';
+
+test('a tap loads the exact result, also after a restart', async () => {
+  await launch();
+  await type('1/3=C');
+  await restart();
+  await type('3*');
+  await press('open-history', 'history-entry');
+  await type('-1=');
+  expect(textOf('calc-expression')).toBe('3 × ≈0.333333333333 − 1 =');
+  expect(textOf('calc-display')).toBe('0');
+});
+
+test('rows follow a change of locale', async () => {
+  await launch();
+  await type('2000/3=');
+  device.locale = { languageTag: 'de-DE', decimalSeparator: ',', digitGroupingSeparator: '.' };
+  await restart();
+  await press('open-history');
+  expect(textOf('history-entry')).toMatch(/^2\.000 ÷ 3 ≈ 666,666666667\d+ \w{3} \d{4}, \d\d:\d\d$/);
+});
+
+const gesture = (testID, event) => () =>
+  act(() =>
+    fireGestureHandler(getByGestureTestId(testID), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, ...event },
+      { state: State.END, ...event },
+    ])
+  );
+
+test.each([
+  ['a swipe', gesture('history-swipe', { translationX: -90 })],
+  ['a long press', gesture('history-hold')],
+  ['the Delete button', () => press('history-delete')],
+])('%s offers Delete', async (_, offer) => {
+  await launch();
+  await type('1+1=');
+  await press('open-history');
+  await offer();
+  await press('dialog-cancel');
+  expect(textsOf('history-entry')).toHaveLength(1);
+  await offer();
+  await press('dialog-confirm');
+  expect(textsOf('history-entry')).toHaveLength(0);
+});
+
+test.each([
+  ['History', ['open-history', 'history-clear']],
+  ['Settings', ['tab-settings', 'settings-clear-history']],
+])('clearing from %s always asks', async (_, path) => {
+  await launch();
+  await type('1+1=2+2=');
+  await press(...path, 'dialog-cancel');
+  await restart();
+  await press('open-history');
+  expect(textsOf('history-entry')).toHaveLength(2);
+
+  await press('nav-back', ...path, 'dialog-confirm');
+  await restart();
+  await press('open-history');
+  expect(screen.getByText('No calculations yet')).toBeVisible();
+});

@@ -1,0 +1,170 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  storedCalculation,
+  storedConverter,
+  storedHistory,
+  storedRates,
+  storedSettings,
+} from '@/services/storage';
+import { useStore } from '@/store';
+
+import versionOne from '../fixtures/stored-version-1.json';
+import {
+  launch,
+  notify,
+  press,
+  restart,
+  spoken,
+  store,
+  textOf,
+  textsOf,
+  type,
+} from '../support/app';
+import { device } from '../support/device';
+
+const ITEMS = [storedCalculation, storedConverter, storedHistory, storedRates, storedSettings];
+const warnings = () => spoken().filter((words) => words.startsWith("Couldn't save"));
+
+function storeVersionOne() {
+  // The fixture's rates are dated far ahead, so that no later bundled snapshot outdates them.
+  jest.setSystemTime(new Date(versionOne.rates.data.fetchedAt));
+  for (const [key, value] of Object.entries(versionOne))
+    device.stored.set(key, JSON.stringify(value));
+}
+
+function expectWhole(items) {
+  const { calculation, converter, history, snapshot, settings, customSettings } =
+    useStore.getState();
+  const values = {
+    calculation: { calculation },
+    converter: { converter },
+    history: { history },
+    rates: { snapshot },
+    settings: { settings, customSettings },
+  };
+  for (const { key, encode } of items) expect(encode(values[key])).toEqual(versionOne[key].data);
+}
+
+test('version 1 data opens whole', async () => {
+  storeVersionOne();
+  await launch();
+  expectWhole(ITEMS);
+  expect(device.writes).toEqual([]);
+  await type('=');
+  expect(textOf('calc-expression')).toBe('(≈33.3333333333 + 20%) × −1.50 =');
+  expect(textOf('calc-display')).toBe('−60');
+  await press('tab-converter');
+  expect(textOf('converter-result')).toBe('2,500');
+});
+
+test.each([
+  ['130+', '5=', '135'],
+  ['1/3=', '*3-1=', '0'],
+  ['12*3=', '<<4=', '48'],
+  ['120+30/0=', '=<5=', '30'],
+  ['5*-', '3=', '−15'],
+  ['200+10%', '=', '220'],
+])('%s, a restart, then %s gives %s', async (before, after, display) => {
+  await launch();
+  await type(before);
+  const shown = textsOf(/^calc-(expression|display)$/);
+  await restart();
+  expect(textsOf(/^calc-(expression|display)$/)).toEqual(shown);
+  await type(after);
+  expect(textOf('calc-display')).toBe(display);
+});
+
+test('only a finished sum writes the history', async () => {
+  storeVersionOne();
+  await launch();
+  await type('<<+12%');
+  expect(new Set(device.writes)).toEqual(new Set(['calculation']));
+  await type('==');
+  expect(device.writes.filter((key) => key !== 'calculation')).toEqual(['history']);
+});
+
+const DAMAGE = {
+  'cut short': (text) => text.slice(0, text.length / 2),
+  null: () => 'null',
+  'of the wrong type': () => '{"version":1,"data":"text"}',
+  'with absurd strings': (text) => text.replace(/"[-~]?\d[\d./]*"/g, '"1e999999999"'),
+  'with absurd numbers': (text) => text.replace(/(?<!"version"):\d[\d.]*(?=[,}])/g, ':1e999999999'),
+  'from a newer version': (text) => text.replace('"version":1', '"version":2'),
+};
+
+describe.each(ITEMS)('$key', (item) => {
+  test.each(Object.keys(DAMAGE))(
+    '%s: the app starts and the other keys are whole',
+    async (kind) => {
+      storeVersionOne();
+      device.isConnected = false;
+      device.stored.set(item.key, DAMAGE[kind](device.stored.get(item.key)));
+      await launch();
+      expectWhole(ITEMS.filter((other) => other !== item));
+      expect(textOf('calc-display')).toMatch(/^(0|−1\.50)$/);
+      await press('tab-converter');
+      expect(textOf('converter-result')).toMatch(/^[\d,.]+$/);
+    }
+  );
+});
+
+test('a damaged field takes its default and a damaged entry is skipped, leaving the rest', async () => {
+  const [first, second, third] = versionOne.history.data;
+  const damaged = [{ exact: '1/0' }, { exact: `1${'0'.repeat(100)}/1` }, { createdAt: 'soon' }];
+  store('history', [
+    first,
+    ...damaged.map((fields) => ({ ...second, ...fields })),
+    null,
+    first,
+    third,
+  ]);
+  store('converter', {
+    fromCode: 'constructor',
+    toCode: 'JPY',
+    amount: '1.2.3',
+    favourites: [7, 'GBP'],
+  });
+  await launch({ themeId: 'amber', fontScale: 99, haptics: null });
+  expect(useStore.getState()).toMatchObject({
+    history: [first, third],
+    converter: { fromCode: 'USD', toCode: 'JPY', amount: { text: '' }, favourites: ['GBP'] },
+    settings: { themeId: 'amber', fontScale: 1, haptics: 'normal' },
+  });
+});
+
+test('saving resumes over text that is not JSON', async () => {
+  device.stored.set('history', '{{{');
+  await launch();
+  await type('1+1=');
+  await restart();
+  await press('open-history');
+  expect(textsOf('history-entry')).toHaveLength(1);
+});
+
+test.each([
+  ['could not be read', () => device.unreadable.add('history')],
+  ['has a newer version', () => device.stored.set('history', '{"version":2,"data":{}}')],
+])('a key that %s is not overwritten', async (_, prepare) => {
+  storeVersionOne();
+  prepare();
+  const before = device.stored.get('history');
+  await launch();
+  await type('=');
+  await restart();
+  expect(device.stored.get('history')).toBe(before);
+  expect(warnings()).toHaveLength(1);
+});
+
+test('if saving fails the calculator works on, says so once, and tries again on leaving', async () => {
+  await launch();
+  device.isDiskFull = true;
+  await type('12*3=');
+  expect(textOf('calc-display')).toBe('36');
+  expect(screen.getByText(/Couldn't save/)).toBeVisible();
+  expect(warnings()).toHaveLength(1);
+
+  device.isDiskFull = false;
+  await notify(device.appStateListeners, 'background');
+  expect(device.stored.get('history')).toContain('12 × 3');
+});

@@ -1,0 +1,56 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { useStore } from '@/store';
+
+import { App } from '../../../App';
+import { device } from './device';
+import { keyIds } from './keyIds';
+
+export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export const store = (key, data) => device.stored.set(key, JSON.stringify({ version: 1, data }));
+
+/** Starts the app with nothing in memory, as after the phone closed it. */
+export async function launch(settings) {
+  if (settings) store('settings', { settings });
+  useStore.setState(useStore.getInitialState(), true);
+  render(<App />);
+  await wait(50);
+}
+
+export async function restart() {
+  await wait();
+  screen.unmount();
+  await wait();
+  await launch();
+}
+
+/** Activates controls as assistive technology does, with no touch. */
+export async function press(...testIDs) {
+  for (const testID of testIDs) {
+    fireEvent.press(screen.getAllByTestId(testID)[0]);
+    await wait();
+  }
+}
+
+export const type = (keys) => press(...keyIds(keys));
+export const typeAmount = (keys) => press(...keyIds(keys, 'amount-key-'));
+
+const textIn = (node) => (typeof node === 'string' ? node : node.children.map(textIn).join(''));
+export const textsOf = (testID) => screen.queryAllByTestId(testID).map(textIn);
+export const textOf = (testID) => textIn(screen.getByTestId(testID)).replaceAll('\n', '');
+export const styleOf = (testID) => StyleSheet.flatten(screen.getByTestId(testID).props.style);
+export const control = (testID) => screen.getByTestId(testID);
+
+export const spoken = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+
+export async function notify(listeners, news) {
+  act(() => listeners.forEach((listener) => listener(news)));
+  await wait();
+}
+
+export function setConnected(isConnected) {
+  device.isConnected = isConnected;
+  return notify(device.connectionListeners, device);
+}

@@ -1,0 +1,22 @@
+import { providerReply } from './providerReply';
+
+function freshDevice() {
+  return {
+    locale: { languageTag: 'en-US', decimalSeparator: '.', digitGroupingSeparator: ',' },
+    stored: new Map(),
+    writes: [],
+    unreadable: new Set(),
+    isDiskFull: false,
+    isConnected: true,
+    connectionListeners: new Set(),
+    appStateListeners: new Set(),
+    motionListeners: new Set(),
+    reply: async () => ({ status: 200, text: async () => JSON.stringify(providerReply()) }),
+    sound: { replayAsync: jest.fn(async () => {}), unloadAsync: jest.fn(async () => {}) },
+  };
+}
+
+/** The phone beneath the app: its storage, connection and settings. */
+export const device = freshDevice();
+
+export const resetDevice = () => Object.assign(device, freshDevice());

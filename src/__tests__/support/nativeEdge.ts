@@ -1,0 +1,72 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use import */
+import { AccessibilityInfo, AppState, Dimensions } from 'react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+import { device as mockDevice, resetDevice } from './device';
+
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  async getItem(key) {
+    if (mockDevice.unreadable.has(key)) throw new Error('Read failed');
+    return mockDevice.stored.get(key) ?? null;
+  },
+  async setItem(key, value) {
+    if (mockDevice.isDiskFull) throw new Error('Disk full');
+    mockDevice.writes.push(key);
+    mockDevice.stored.set(key, value);
+  },
+}));
+
+jest.mock('@react-native-community/netinfo', () => {
+  const report = () => mockDevice.connectionListeners.forEach((listener) => listener(mockDevice));
+  return {
+    configure: jest.fn(),
+    refresh: async () => report(),
+    addEventListener: jest.fn((listener) => {
+      mockDevice.connectionListeners.add(listener);
+      void Promise.resolve().then(report);
+      return () => mockDevice.connectionListeners.delete(listener);
+    }),
+  };
+});
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-av', () => ({
+  ...jest.requireActual('expo-av/build/Audio.types'),
+  Audio: {
+    setAudioModeAsync: jest.fn(async () => {}),
+    Sound: { createAsync: jest.fn(async () => ({ sound: mockDevice.sound })) },
+  },
+}));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-constants', () => ({ expoConfig: require('../../../app.json').expo }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-localization', () => ({ useLocales: () => [mockDevice.locale] }));
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+
+function subscribeTo(listeners, listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+setUpTests();
+
+beforeEach(() => {
+  // A day that is after the bundled rates, whenever they were last updated.
+  const { timestamp } = require('../../../assets/bundled-rates.json');
+  jest.useFakeTimers({ now: (timestamp + 30.5 * 24 * 3600) * 1000 });
+  jest.clearAllMocks();
+  resetDevice();
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  global.fetch = jest.fn((...request) => mockDevice.reply(...request));
+  AppState.addEventListener = (_, listener) => subscribeTo(mockDevice.appStateListeners, listener);
+  AccessibilityInfo.isReduceMotionEnabled = async () => false;
+  AccessibilityInfo.addEventListener = (_, listener) =>
+    subscribeTo(mockDevice.motionListeners, listener);
+});
