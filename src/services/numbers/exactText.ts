@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js';
+import { Fraction } from 'fraction.js';
 
 import { MAX_FRACTION_DIGITS, rangeProblem } from './arithmetic';
 import type { ExactValue } from './exactValue';

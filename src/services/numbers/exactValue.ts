@@ -1,5 +1,5 @@
-import Decimal from 'decimal.js';
-import Fraction from 'fraction.js';
+import { Decimal } from 'decimal.js';
+import { Fraction } from 'fraction.js';
 
 export interface ExactValue {
   readonly fraction: Fraction;

@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './scripts/chromium';
+
+const PORT = 4173;
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: '75%',
+  timeout: 120_000,
+  reporter: 'line',
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    launchOptions,
+    locale: 'en-US',
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 10_000,
+  },
+  webServer: { command: `sirv dist --host 127.0.0.1 --port ${PORT} --quiet`, port: PORT },
+});
