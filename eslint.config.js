@@ -31,7 +31,7 @@ const restrictedImports = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'build', '.expo', 'coverage', 'test-results'] },
+  { ignores: ['**/dist', 'build', '**/.expo', 'coverage', 'test-results'] },
   expo,
   prettier,
   { settings: { 'import/resolver': { typescript: true } } },
