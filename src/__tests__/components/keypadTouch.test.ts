@@ -39,6 +39,7 @@ test.each([
     touch('Start', 1, '8');
     for (const finger of order) touch('End', finger, '78'[finger]);
     expect(textOf('calc-display')).toBe('78');
+    await wait();
     expect(impactAsync).toHaveBeenCalledTimes(2);
   }
 );

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 
 import { Keypad } from '@/components/keypad/Keypad';
 import { useCalculatorActions } from '@/hooks/useCalculatorActions';
@@ -18,7 +18,8 @@ export function CalculatorKeypad({ layout, rowCount }: CalculatorKeypadProps): R
   const { numberFormat } = useLook();
   const rows = useMemo(() => calculatorKeys(numberFormat, rowCount), [numberFormat, rowCount]);
   const actions = useCalculatorActions();
-  const pending = useStore(({ calculation }) => pendingOperator(calculation));
+  // Deferred, so that the display is drawn before the operator's key is.
+  const pending = useDeferredValue(useStore(({ calculation }) => pendingOperator(calculation)));
   return (
     <Keypad
       rows={rows}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { giveKeyFeedback, type KeypadActions } from '@/hooks/keyResponse';
@@ -31,7 +31,7 @@ const HOLD_TOUCHES = {
   onContextMenu: (event: Event) => event.preventDefault(),
 };
 
-export function Keypad<Action>(props: KeypadProps<Action>): ReactElement {
+function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
   const { rows, actions, layout, testIDPrefix, pendingAction } = props;
   const { gap } = layout;
   const { numberFormat } = useLook();
@@ -76,6 +76,8 @@ export function Keypad<Action>(props: KeypadProps<Action>): ReactElement {
     </View>
   );
 }
+
+export const Keypad = memo(KeypadView) as typeof KeypadView;
 
 const styles = StyleSheet.create({
   // For the web, where a drifting finger would otherwise start a scroll or a zoom.

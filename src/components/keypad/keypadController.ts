@@ -29,8 +29,11 @@ export function createKeypadController<Action>(
 
   function enter({ action, held }: KeySpec<Action>, isHeld = false): void {
     const response = actions.press(isHeld && held ? held.action : action);
-    mountedKeys.get(action)?.highlight.flash(response.refusal !== undefined);
-    giveKeyFeedback(response);
+    // One turn later, so that the display is never behind its own feedback.
+    setTimeout(() => {
+      mountedKeys.get(action)?.highlight.flash(response.refusal !== undefined);
+      giveKeyFeedback(response);
+    }, 0);
   }
 
   const tracker = createPressTracker<KeySpec<Action>>({
