@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.medium,
     paddingVertical: space.small,
   },
-  title: { flexGrow: 1, flexShrink: 0, textAlign: 'center' },
+  title: { flexGrow: 1, flexShrink: 0, paddingHorizontal: space.small, textAlign: 'center' },
   // Centres the title, and gives way when the title needs the room.
   counterweight: { width: SMALLEST_TARGET, flexShrink: 1 },
 });
