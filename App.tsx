@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useStartUp } from '@/hooks/useStartUp';
@@ -9,14 +8,12 @@ import { LookProvider } from '@/theme';
 export function App(): ReactElement {
   const isReady = useStartUp();
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {isReady && (
-          <LookProvider>
-            <Shell />
-          </LookProvider>
-        )}
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      {isReady && (
+        <LookProvider>
+          <Shell />
+        </LookProvider>
+      )}
+    </SafeAreaProvider>
   );
 }

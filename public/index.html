@@ -17,6 +17,10 @@
         height: 100%;
         overflow: hidden;
       }
+      :focus-visible {
+        outline: 3px solid var(--focus-ring) !important;
+        outline-offset: 1px !important;
+      }
     </style>
   </head>
   <body>

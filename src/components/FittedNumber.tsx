@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { fitText, NUMBER_LINE_HEIGHT, widthInEm } from '@/services/layout';
+import { fitText } from '@/services/layout';
 import { ABOUT, localise, type WrittenNumber } from '@/services/numbers';
 import { useLook } from '@/theme';
 
-import { ScaledText } from './ScaledText';
-import { WrappedLines } from './WrappedLines';
+import { NumberText } from './NumberText';
 
 interface FittedNumberProps extends WrittenNumber {
   width: number;
@@ -25,31 +24,17 @@ export function FittedNumber(props: FittedNumberProps): ReactElement {
     groupMark: numberFormat.groupMark,
     rounded,
   });
-  const lineHeight = fontSize * NUMBER_LINE_HEIGHT;
-  const wrappedWidth = lines.length > 1 ? Math.max(...lines.map(widthInEm)) * fontSize : undefined;
 
   return (
     <>
-      {rounded && (
-        <ScaledText testID={markTestID} size={fontSize} weight="heavy" style={{ lineHeight }}>
-          {ABOUT}
-        </ScaledText>
-      )}
-      <ScaledText
-        testID={testID}
-        size={fontSize}
-        weight="heavy"
-        style={[styles.number, { lineHeight, width: wrappedWidth }]}
-      >
-        <WrappedLines lines={lines} />
-      </ScaledText>
+      {rounded && <NumberText testID={markTestID} fontSize={fontSize} lines={[ABOUT]} />}
+      <NumberText testID={testID} fontSize={fontSize} lines={lines} align="right" />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'flex-end', columnGap: 2 },
-  number: { textAlign: 'right' },
 });
 
 export const numberRowStyle = styles.row;

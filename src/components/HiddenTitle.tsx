@@ -13,5 +13,6 @@ export function HiddenTitle({ title }: { title: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hidden: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+  // Clipped and not transparent: screen readers on phones skip a view with no opacity.
+  hidden: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
 });

@@ -4,7 +4,8 @@ import { useStore } from '@/store';
 /** What came of a key. One with neither field has opened something that speaks for itself. */
 export interface KeyResponse {
   readonly refusal?: string;
-  readonly words?: string;
+  /** Put into words only once the display has changed. */
+  readonly describe?: () => string;
 }
 
 /** What a keypad's keys do. */
@@ -14,10 +15,10 @@ export interface KeypadActions<Action> {
   readonly wouldRefuse: (action: Action) => boolean;
 }
 
-export function giveKeyFeedback({ refusal, words }: KeyResponse): void {
+export function giveKeyFeedback({ refusal, describe }: KeyResponse): void {
   const { settings, showToast } = useStore.getState();
   void giveHaptic(settings.haptics, refusal !== undefined);
   if (refusal) return showToast(refusal);
   if (settings.soundsOn) playKeyClick();
-  if (words) announce(words);
+  if (describe) announce(describe());
 }

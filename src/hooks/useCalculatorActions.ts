@@ -23,14 +23,14 @@ const CLEARED = 'cleared';
 
 function enter(key: CalculatorKey, format: NumberFormat): KeyResponse {
   const { calculation, refusal } = useStore.getState().pressCalculatorKey(key);
-  return { refusal, words: describeCalculation(calculation, format) };
+  return { refusal, describe: () => describeCalculation(calculation, format) };
 }
 
 function clear(): KeyResponse {
   const { settings, calculation, askToConfirm, pressCalculatorKey } = useStore.getState();
   if (!settings.confirmClear || isEmptyCalculation(calculation)) {
     pressCalculatorKey('clear');
-    return { words: CLEARED };
+    return { describe: () => CLEARED };
   }
   askToConfirm({
     title: 'Clear calculation?',
@@ -65,7 +65,7 @@ export function useCalculatorActions(): KeypadActions<CalculatorAction> {
       if (!number) return NO_NUMBER;
       receiveAmount(number);
       navigation.navigate('Converter');
-      return { words: describe() };
+      return { describe };
     }
     return { press, wouldRefuse };
   }, [describe, navigation, numberFormat]);

@@ -31,7 +31,7 @@ export function useConverterActions(): ConverterActions {
 
     return {
       describe,
-      press: (key) => pressAmountKey(key) ?? { words: describe() },
+      press: (key) => pressAmountKey(key) ?? { describe },
       wouldRefuse: (key) => 'refusal' in editEntry(useStore.getState().converter.amount, key),
       swap: () => {
         if (!useStore.getState().settings.confirmSwap) return swapNow();

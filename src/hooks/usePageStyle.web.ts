@@ -1,19 +1,14 @@
 import { useLayoutEffect } from 'react';
 
-import { stroke, useLook } from '@/theme';
+import { useLook } from '@/theme';
 
-/** Themes what React Native styles cannot reach: the page, its scroll bars and the focus ring. */
+/** Gives public/index.html the colours of the page, its scroll bars and the focus ring. */
 export function usePageStyle(): void {
   const { background, foreground, edge } = useLook().theme;
   useLayoutEffect(() => {
-    const sheet = document.createElement('style');
-    sheet.textContent = `
-      html { background: ${background}; scrollbar-color: ${edge} ${background}; }
-      :focus-visible {
-        outline: ${stroke.medium}px solid ${foreground} !important;
-        outline-offset: 1px !important;
-      }`;
-    document.head.append(sheet);
-    return () => sheet.remove();
+    const { style } = document.documentElement;
+    style.background = background;
+    style.scrollbarColor = `${edge} ${background}`;
+    style.setProperty('--focus-ring', foreground);
   }, [background, foreground, edge]);
 }

@@ -13,17 +13,23 @@ import { selectReducesMotion, useStore } from '@/store';
 import { useLook } from '@/theme';
 import type { StackRoutes, TabRoutes } from '@/types/routes';
 
+import { withScreenLook } from './ScreenLook';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// With `getComponent`, a screen's code runs only once it is opened (see metro.config.js).
 function Tabs(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenLayout={withScreenLook}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Calculator" component={CalculatorScreen} />
-      <Tab.Screen name="Converter" component={ConverterScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Converter" getComponent={() => ConverterScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }
@@ -51,9 +57,9 @@ export function Routes(): ReactElement {
     <NavigationContainer theme={navigatorTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="History" component={HistoryScreen} />
-        <Stack.Screen name="Profiles" component={ProfilesScreen} />
-        <Stack.Screen name="CurrencyPicker" component={CurrencyPickerScreen} />
+        <Stack.Screen name="History" getComponent={() => HistoryScreen} />
+        <Stack.Screen name="Profiles" getComponent={() => ProfilesScreen} />
+        <Stack.Screen name="CurrencyPicker" getComponent={() => CurrencyPickerScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

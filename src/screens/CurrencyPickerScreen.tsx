@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { PickerRow } from '@/components/converter/PickerRow';
 import { SearchField } from '@/components/converter/SearchField';
@@ -9,6 +9,7 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { TitledScreen } from '@/components/TitledScreen';
 import { useColumnStyle } from '@/hooks/useColumnStyle';
 import { useConverterActions } from '@/hooks/useConverterActions';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { pickerItems } from '@/services/currencies';
 import { announce } from '@/services/feedback';
 import { useStore } from '@/store';
@@ -21,6 +22,7 @@ export function CurrencyPickerScreen({ navigation, route }: CurrencyPickerProps)
   const [query, setQuery] = useState('');
   const favourites = useStore(({ converter }) => converter.favourites);
   const { describe } = useConverterActions();
+  const keyboardHeight = useKeyboardHeight();
 
   const choose = useCallback(
     (code: string) => {
@@ -38,6 +40,8 @@ export function CurrencyPickerScreen({ navigation, route }: CurrencyPickerProps)
     >
       <SearchField query={query} onChange={setQuery} />
       <FlatList
+        // A new search starts at the top, and draws one screenful before the rest.
+        key={query}
         data={pickerItems(query, favourites)}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.code)}
         renderItem={({ item }) =>
@@ -49,9 +53,9 @@ export function CurrencyPickerScreen({ navigation, route }: CurrencyPickerProps)
         }
         initialNumToRender={10}
         windowSize={7}
-        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={useColumnStyle()}
+        ListFooterComponent={<View testID="keyboard-room" style={{ height: keyboardHeight }} />}
         ListEmptyComponent={
           <EmptyNote
             title="No matching currency"

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ActionButton } from '@/components/ActionButton';
 import { EmptyNote } from '@/components/EmptyNote';
@@ -30,21 +31,24 @@ export function HistoryScreen(): ReactElement {
 
   return (
     <TitledScreen title="History" onBack={navigation.goBack}>
-      <FlatList
-        data={history}
-        renderItem={({ item }) => <HistoryRow entry={item} onRecall={recall} />}
-        initialNumToRender={7}
-        windowSize={7}
-        contentContainerStyle={useColumnStyle()}
-        ListHeaderComponent={
-          history.length > 0 ? (
-            <ActionButton testID="history-clear" label="Clear all" onPress={askToClearHistory} />
-          ) : null
-        }
-        ListEmptyComponent={
-          <EmptyNote title="No calculations yet" advice="Press = and your sum is kept here." />
-        }
-      />
+      {/* Here and not at the root, so that start-up does not load the gesture library. */}
+      <GestureHandlerRootView>
+        <FlatList
+          data={history}
+          renderItem={({ item }) => <HistoryRow entry={item} onRecall={recall} />}
+          initialNumToRender={7}
+          windowSize={7}
+          contentContainerStyle={useColumnStyle()}
+          ListHeaderComponent={
+            history.length > 0 ? (
+              <ActionButton testID="history-clear" label="Clear all" onPress={askToClearHistory} />
+            ) : null
+          }
+          ListEmptyComponent={
+            <EmptyNote title="No calculations yet" advice="Press = and your sum is kept here." />
+          }
+        />
+      </GestureHandlerRootView>
     </TitledScreen>
   );
 }

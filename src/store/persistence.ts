@@ -10,6 +10,7 @@ import {
   storedSettings,
   type StoredItem,
 } from '@/services/storage';
+import { afterDisplay } from '@/services/timing';
 
 import { useStore, type StoreState } from '.';
 
@@ -52,17 +53,11 @@ export async function restoreAndKeepSaved(): Promise<() => void> {
     hasWarned = true;
   }
 
-  let timer: ReturnType<typeof setTimeout> | undefined;
   function saveChanges(retriesFailures: boolean): void {
-    clearTimeout(timer);
-    timer = undefined;
     for (const saveIfNeeded of savers) saveIfNeeded(retriesFailures).catch(warnOnce);
   }
 
-  // Saving waits one turn, so that the display is never behind a write.
-  const unsubscribe = useStore.subscribe(() => {
-    timer ??= setTimeout(() => saveChanges(false), 0);
-  });
+  const unsubscribe = useStore.subscribe(() => afterDisplay(() => saveChanges(false)));
   const leaving = AppState.addEventListener('change', () => saveChanges(true));
 
   return () => {

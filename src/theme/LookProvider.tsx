@@ -21,7 +21,7 @@ export interface Look {
   readonly numberFormat: NumberFormat;
 }
 
-const LookContext = createContext<Look | null>(null);
+export const LookContext = createContext<Look | null>(null);
 
 export function LookProvider({ children }: { children: ReactNode }): ReactElement {
   const theme = useStore(({ settings }) => PALETTES[settings.themeId]);

@@ -7,7 +7,8 @@ import { App } from '../../../App';
 import { device } from './device';
 import { keyIds } from './keyIds';
 
-export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+// Fake timers put a timer that another one set 1 ms ahead.
+export const wait = (ms = 1) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 export const store = (key, data) => device.stored.set(key, JSON.stringify({ version: 1, data }));
 

@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use import */
+import { act } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -70,3 +71,6 @@ beforeEach(() => {
   AccessibilityInfo.addEventListener = (_, listener) =>
     subscribeTo(mockDevice.motionListeners, listener);
 });
+
+// The next test gets new timers, and would wait for ever behind a turn that never came.
+afterEach(() => act(() => jest.advanceTimersByTimeAsync(5)));

@@ -1,10 +1,10 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { Keypad } from '@/components/keypad/Keypad';
 import { useCalculatorActions } from '@/hooks/useCalculatorActions';
+import { useStoreAfterDisplay } from '@/hooks/useStoreAfterDisplay';
 import { pendingOperator } from '@/services/calculator';
 import type { KeypadLayout } from '@/services/layout';
-import { useStore } from '@/store';
 import { useLook } from '@/theme';
 
 import { calculatorKeys } from './calculatorKeys';
@@ -18,8 +18,7 @@ export function CalculatorKeypad({ layout, rowCount }: CalculatorKeypadProps): R
   const { numberFormat } = useLook();
   const rows = useMemo(() => calculatorKeys(numberFormat, rowCount), [numberFormat, rowCount]);
   const actions = useCalculatorActions();
-  // Deferred, so that the display is drawn before the operator's key is.
-  const pending = useDeferredValue(useStore(({ calculation }) => pendingOperator(calculation)));
+  const pending = useStoreAfterDisplay(({ calculation }) => pendingOperator(calculation));
   return (
     <Keypad
       rows={rows}

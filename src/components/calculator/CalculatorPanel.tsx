@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FittedNumber, numberRowStyle } from '@/components/FittedNumber';
+import { FixedBox } from '@/components/FixedBox';
 import { FollowingScroller } from '@/components/FollowingScroller';
 import { calcStateOf } from '@/services/calculator';
 import { displayBaseSize, SMALLEST_TARGET, type KeypadLayout } from '@/services/layout';
@@ -66,17 +67,20 @@ export function CalculatorPanel({
       )}
       <View style={[styles.field, padding, { borderColor: theme.accent }]}>
         {!sharesRow && <ExpressionLine />}
-        <FollowingScroller label="Display" contentContainerStyle={styles.display}>
-          <View style={numberRowStyle}>
-            <DisplayedNumber width={width} baseSize={baseSize} />
-          </View>
-        </FollowingScroller>
+        <FixedBox style={styles.fill}>
+          <FollowingScroller label="Display" contentContainerStyle={styles.display}>
+            <View style={numberRowStyle}>
+              <DisplayedNumber width={width} baseSize={baseSize} />
+            </View>
+          </FollowingScroller>
+        </FixedBox>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   tools: { flexDirection: 'row' },
   sharedLine: { flex: 1, justifyContent: 'center', paddingHorizontal: space.tiny },
   field: { flex: 1, borderRadius: radius.large, borderWidth: stroke.medium },

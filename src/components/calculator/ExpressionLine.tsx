@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FixedBox } from '@/components/FixedBox';
 import { FollowingScroller } from '@/components/FollowingScroller';
-import { ScaledText } from '@/components/ScaledText';
+import { NumberText } from '@/components/NumberText';
 import { calcStateOf } from '@/services/calculator';
 import { localise } from '@/services/numbers';
 import { useStore } from '@/store';
@@ -15,14 +16,12 @@ export function expressionLineHeight(scale: number): number {
 }
 
 // A long line is drawn in pieces, so that a key lays out only the last one again.
-const PIECE = /(\S+ ?){1,16}/g;
+const PIECE = /(?:\S+ ?){1,16}/g;
 
 const Piece = memo(function Piece({ text }: { text: string }): ReactElement {
   const { numberFormat, fittedScale } = useLook();
   return (
-    <ScaledText size={typeSize.heading * fittedScale} weight="heavy" style={styles.piece}>
-      {localise(text, numberFormat)}
-    </ScaledText>
+    <NumberText fontSize={typeSize.heading * fittedScale} lines={[localise(text, numberFormat)]} />
   );
 });
 
@@ -35,22 +34,17 @@ function Pieces(): ReactElement[] {
 export function ExpressionLine(): ReactElement {
   const height = expressionLineHeight(useLook().fittedScale);
   return (
-    <FollowingScroller
-      horizontal
-      label="Calculation"
-      style={[styles.scroller, { height }]}
-      contentContainerStyle={styles.content}
-    >
-      <View testID="calc-expression" style={[styles.line, { height }]}>
-        <Pieces />
-      </View>
-    </FollowingScroller>
+    <FixedBox style={{ height }}>
+      <FollowingScroller horizontal label="Calculation" contentContainerStyle={styles.content}>
+        <View testID="calc-expression" style={[styles.line, { height }]}>
+          <Pieces />
+        </View>
+      </FollowingScroller>
+    </FixedBox>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1 },
   line: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
-  piece: { flexShrink: 0 },
 });

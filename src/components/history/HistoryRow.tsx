@@ -6,8 +6,8 @@ import Animated from 'react-native-reanimated';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Card } from '@/components/Card';
+import { NumberText } from '@/components/NumberText';
 import { ScaledText } from '@/components/ScaledText';
-import { WrappedLines } from '@/components/WrappedLines';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useDeleteGesture } from '@/hooks/useDeleteGesture';
 import { localTime } from '@/services/dates';
@@ -71,9 +71,7 @@ export const HistoryRow = memo(function HistoryRow({
           >
             <ScaledText weight="heavy">
               {`${localise(sum, numberFormat)} `}
-              <ScaledText size={fit.fontSize} weight="heavy">
-                <WrappedLines lines={fit.lines} />
-              </ScaledText>
+              <NumberText {...fit} />
             </ScaledText>
             <ScaledText size="caption" color={theme.muted}>
               {time}

@@ -1,13 +1,14 @@
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type PointerEvent } from 'react-native';
-import Animated from 'react-native-reanimated';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { Touchable } from '@/components/Touchable';
-import { useKeyHighlight } from '@/hooks/useKeyHighlight';
-import { faceOf, highlightOf, paint, radius, stroke, useLook } from '@/theme';
+import type { KeyHighlight } from '@/hooks/useKeyHighlight';
+import { faceOf, paint, radius, stroke, useLook } from '@/theme';
 import type { Size } from '@/types/geometry';
 import type { HighlightLevel } from '@/types/settings';
 
+import { KeyHighlightLayer } from './KeyHighlightLayer';
 import { KeyLabel } from './KeyLabel';
 import type { KeypadController } from './keypadController';
 import type { KeySpec } from './keySpec';
@@ -30,13 +31,12 @@ function KeyView<Action>(props: KeyProps<Action>): ReactElement {
   const { spec, controller, size, level, isPending, testID } = props;
   const { tracker, enter, mountedKeys } = controller;
   const face = faceOf(useLook().theme, isPending ? 'pending' : spec.kind);
-  const { ring, fill } = highlightOf(face, level);
-  const [highlightStyle, highlight] = useKeyHighlight(fill);
+  const highlight = useRef<KeyHighlight>(null);
   const control = useRef<View>(null);
 
   useEffect(() => {
     mountedKeys.set(spec.action, { control, highlight });
-  }, [mountedKeys, spec.action, highlight]);
+  }, [mountedKeys, spec.action]);
 
   function landMouse({ nativeEvent }: PointerEvent): void {
     if (nativeEvent.pointerType === MOUSE && nativeEvent.button === 0) tracker.land(MOUSE, spec);
@@ -67,14 +67,17 @@ function KeyView<Action>(props: KeyProps<Action>): ReactElement {
       onPointerLeave={() => tracker.cancel(MOUSE)}
       style={[styles.key, size, paint(face), { borderRadius }]}
     >
-      <Animated.View
-        testID={`highlight-${testID}`}
-        style={[
-          styles.highlight,
-          { borderRadius, borderWidth: ring, borderColor: face.ink },
-          highlightStyle,
-        ]}
-      />
+      <AfterFirstFrame>
+        {() => (
+          <KeyHighlightLayer
+            ref={highlight}
+            testID={`highlight-${testID}`}
+            face={face}
+            level={level}
+            borderRadius={borderRadius}
+          />
+        )}
+      </AfterFirstFrame>
       <KeyLabel spec={spec} keySize={size} color={face.ink} />
       {isPending && <View style={[styles.pendingBar, { backgroundColor: face.ink }]} />}
     </Touchable>
@@ -85,7 +88,6 @@ export const Key = memo(KeyView) as typeof KeyView;
 
 const styles = StyleSheet.create({
   key: { alignItems: 'center', justifyContent: 'center' },
-  highlight: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   pendingBar: {
     position: 'absolute',
     bottom: '13%',

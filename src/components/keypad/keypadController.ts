@@ -4,6 +4,7 @@ import type { View } from 'react-native';
 import { giveKeyFeedback, type KeypadActions } from '@/hooks/keyResponse';
 import type { KeyHighlight } from '@/hooks/useKeyHighlight';
 import { LONG_PRESS_MS } from '@/services/settings';
+import { afterDisplay } from '@/services/timing';
 import { createPressTracker, notePress, type PressTracker } from '@/services/touch';
 import { useStore } from '@/store';
 
@@ -11,7 +12,7 @@ import type { KeySpec } from './keySpec';
 
 interface MountedKey {
   readonly control: RefObject<View | null>;
-  readonly highlight: KeyHighlight;
+  readonly highlight: RefObject<KeyHighlight | null>;
 }
 
 /** The one path that fingers, mice, keyboards and assistive technology all take to a key. */
@@ -26,20 +27,21 @@ export function createKeypadController<Action>(
   keypad: object
 ): KeypadController<Action> {
   const mountedKeys = new Map<Action, MountedKey>();
+  const highlightOn = (action: Action): KeyHighlight | null | undefined =>
+    mountedKeys.get(action)?.highlight.current;
 
   function enter({ action, held }: KeySpec<Action>, isHeld = false): void {
     const response = actions.press(isHeld && held ? held.action : action);
-    // One turn later, so that the display is never behind its own feedback.
-    setTimeout(() => {
-      mountedKeys.get(action)?.highlight.flash(response.refusal !== undefined);
+    afterDisplay(() => {
+      highlightOn(action)?.flash(response.refusal !== undefined);
       giveKeyFeedback(response);
-    }, 0);
+    });
   }
 
   const tracker = createPressTracker<KeySpec<Action>>({
     holdMs: ({ held }) => (held ? LONG_PRESS_MS[useStore.getState().settings.longPress] : null),
-    onLand: ({ action }) => mountedKeys.get(action)?.highlight.show(actions.wouldRefuse(action)),
-    onCancel: ({ action }) => mountedKeys.get(action)?.highlight.hide(),
+    onLand: ({ action }) => highlightOn(action)?.show(actions.wouldRefuse(action)),
+    onCancel: ({ action }) => highlightOn(action)?.hide(),
     onPress: (key, isHeld, point) => {
       const control = mountedKeys.get(key.action)?.control;
       if (control && point) notePress({ owner: keypad, control, point });

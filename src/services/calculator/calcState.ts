@@ -1,3 +1,4 @@
+import { oncePer } from '@/services/cache';
 import {
   carried,
   hasNumber,
@@ -44,7 +45,8 @@ export function pendingOperator({ terms, result, failure }: Calculation): Operat
   return result || failure ? null : (terms.at(-1)?.operator ?? null);
 }
 
-function deriveState(calculation: Calculation): CalcState {
+/** Derived once for each calculation, however many parts of the screen ask. */
+export const calcStateOf = oncePer((calculation: Calculation): CalcState => {
   const { terms, result, failure } = calculation;
   const { text, rounded } = failure
     ? { text: failure.message, rounded: false }
@@ -54,17 +56,10 @@ function deriveState(calculation: Calculation): CalcState {
     display: text,
     rounded,
     pendingOp: pendingOperator(calculation),
-    accumulator: toDecimal(result ?? terms.at(-1)?.total ?? ZERO).toString(),
+    get accumulator() {
+      return toDecimal(result ?? terms.at(-1)?.total ?? ZERO).toString();
+    },
     justEvaluated: result !== null && !failure,
     error: failure?.message ?? null,
   };
-}
-
-const states = new WeakMap<Calculation, CalcState>();
-
-/** Derived once for each calculation, however many parts of the screen ask. */
-export function calcStateOf(calculation: Calculation): CalcState {
-  const state = states.get(calculation) ?? deriveState(calculation);
-  states.set(calculation, state);
-  return state;
-}
+});

@@ -1,6 +1,7 @@
+import { oncePer } from '@/services/cache';
 import { isBlank, MINUS, withRoundingMark, writeEntry, type Operator } from '@/services/numbers';
 
-import { isAdditive, type Calculation, type Operand } from './calculation';
+import { isAdditive, type Calculation, type Operand, type Term } from './calculation';
 
 export const OPERATOR_SYMBOLS: Record<Operator, string> = {
   '+': '+',
@@ -9,13 +10,12 @@ export const OPERATOR_SYMBOLS: Record<Operator, string> = {
   '/': '÷',
 };
 
-export function writeOperand({ entry, percent }: Operand): string {
+export const writeOperand = oncePer(({ entry, percent }: Operand): string => {
   if (isBlank(entry)) return '';
   return withRoundingMark(writeEntry(entry)) + (percent ? '%' : '');
-}
+});
 
-/** The locale-free line without its =, bracketed so that it reads true by the school order. */
-export function writeExpression({ terms, current }: Calculation): string {
+const writeTerms = oncePer((terms: readonly Term[]): string => {
   let line = '';
   let followsAddition = false;
   for (const term of terms) {
@@ -24,5 +24,10 @@ export function writeExpression({ terms, current }: Calculation): string {
     line += ` ${OPERATOR_SYMBOLS[term.operator]} `;
     followsAddition = isAdditive(term.operator);
   }
-  return (line + writeOperand(current)).trimEnd();
+  return line;
+});
+
+/** The locale-free line without its =, bracketed so that it reads true by the school order. */
+export function writeExpression({ terms, current }: Calculation): string {
+  return (writeTerms(terms) + writeOperand(current)).trimEnd();
 }

@@ -1,3 +1,4 @@
+import { oncePer } from '@/services/cache';
 import { currencyOf } from '@/services/currencies';
 import {
   Decimal20,
@@ -46,10 +47,18 @@ type Rates = RateSnapshot['rates'];
 // A rate arrives as a JSON number, whose shortest decimal form is what the provider wrote.
 const valueOfRate = (rate: number): ExactValue => valueOfText(new Decimal20(rate).toFixed());
 
+// Kept for each snapshot, so that a key does not read the two rates again.
+const knownRatesOf = oncePer((_: Rates) => new Map<string, ExactValue>());
+
 function rateOf({ fromCode, toCode }: CurrencyPair, rates: Rates): ExactValue | null {
   if (fromCode === toCode) return valueOfText('1');
   const [from, to] = [rates[fromCode], rates[toCode]];
-  return from && to ? operate(valueOfRate(to), '/', valueOfRate(from)) : null;
+  if (!from || !to) return null;
+
+  const known = knownRatesOf(rates);
+  const rate = known.get(fromCode + toCode) ?? operate(valueOfRate(to), '/', valueOfRate(from));
+  known.set(fromCode + toCode, rate);
+  return rate;
 }
 
 export interface Conversion extends WrittenNumber {

@@ -1,3 +1,5 @@
+import { oncePer } from '@/services/cache';
+
 import table from './currencyTable.json';
 
 export interface Currency {
@@ -35,13 +37,7 @@ function simplify(text: string): string {
     .replace(/[łđøı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
-const searchTexts = new Map<Currency, string>();
-
-function searchTextOf(currency: Currency): string {
-  const text = searchTexts.get(currency) ?? simplify(`${currency.code} ${currency.name}`);
-  searchTexts.set(currency, text);
-  return text;
-}
+const searchTextOf = oncePer(({ code, name }: Currency) => simplify(`${code} ${name}`));
 
 /** Those whose code or name holds every word of the query, whatever its case and accents. */
 export function searchCurrencies(query: string): Currency[] {

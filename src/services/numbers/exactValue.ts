@@ -1,6 +1,8 @@
 import { Decimal } from 'decimal.js';
 import { Fraction } from 'fraction.js';
 
+import { oncePer } from '@/services/cache';
+
 export interface ExactValue {
   readonly fraction: Fraction;
   /** True once this value, or one it came from, has been rounded. */
@@ -32,14 +34,8 @@ export function divideOut({ s, n, d }: Fraction, precision: Decimal.Constructor)
   return precision.div((s * n).toString(), d.toString());
 }
 
-const decimals = new WeakMap<ExactValue, Decimal>();
-
 /** The value at 20 significant digits. */
-export function toDecimal(value: ExactValue): Decimal {
-  const decimal = decimals.get(value) ?? divideOut(value.fraction, Decimal20);
-  decimals.set(value, decimal);
-  return decimal;
-}
+export const toDecimal = oncePer(({ fraction }: ExactValue) => divideOut(fraction, Decimal20));
 
 /** `rounded` as a value of its own, marked approximate if it differs from `value`. */
 export function standInFor(value: ExactValue, rounded: Decimal): ExactValue {

@@ -1,3 +1,5 @@
+import { oncePer } from '@/services/cache';
+
 import { standInFor, toDecimal, type ExactValue } from './exactValue';
 
 export const MINUS = '−';
@@ -17,21 +19,14 @@ export function withTrueMinus(text: string): string {
   return text.replace(/-/g, MINUS);
 }
 
-const writtenValues = new WeakMap<ExactValue, WrittenNumber>();
-
-export function writeValue(value: ExactValue): WrittenNumber {
-  const known = writtenValues.get(value);
-  if (known) return known;
-
+export const writeValue = oncePer((value: ExactValue): WrittenNumber => {
   const shown = toDecimal(value).toSignificantDigits(SHOWN_DIGITS);
   const isScientific = shown.e >= SCIENTIFIC_FROM_EXPONENT || shown.e < SCIENTIFIC_BELOW_EXPONENT;
-  const written = {
+  return {
     text: withTrueMinus(isScientific ? shown.toExponential().replace('+', '') : shown.toFixed()),
     rounded: standInFor(value, shown).approximate,
   };
-  writtenValues.set(value, written);
-  return written;
-}
+});
 
 export function withRoundingMark({ text, rounded }: WrittenNumber): string {
   return rounded ? ABOUT + text : text;

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { datetimeRegex, z } from 'zod/v3';
 
 import { MAX_HISTORY_ENTRIES, type HistoryEntry } from '@/services/history';
 
@@ -8,6 +8,8 @@ import { soundMembers, type StoredItem } from './storedItem';
 // A line of 100 recalled numbers stays under 3,000 characters.
 const EXPRESSION = /^[\d.e+−×÷%()≈ ]{1,4000}$/;
 const TWENTY_DIGITS = /^-?[\d.]{1,45}(e[+-]\d{1,3})?$/;
+// Zod's own `datetime()` would build this again for each of the 500 entries.
+const ISO_TIME = datetimeRegex({});
 
 const schema = soundMembers<HistoryEntry>(
   z.object({
@@ -15,7 +17,7 @@ const schema = soundMembers<HistoryEntry>(
     expression: z.string().regex(EXPRESSION),
     result: z.string().regex(TWENTY_DIGITS),
     exact: exactTextSchema,
-    createdAt: z.string().datetime(),
+    createdAt: z.string().regex(ISO_TIME),
   }),
   (entry) => entry.id
 );

@@ -1,0 +1,23 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+config.transformer.getTransformOptions = async () => ({
+  transform: {
+    experimentalImportSupport: true,
+    // A module runs when it is first used, so that the keypad waits for no other screen's code.
+    inlineRequires: true,
+    nonInlinedRequires: [
+      'react',
+      'react/jsx-runtime',
+      'react-native',
+      // Worklets 0.5 reads a global that this module sets, and without it takes the web for a phone.
+      './runtimeKind',
+      '../runtimeKind',
+      './runtimeKind.js',
+      '../runtimeKind.js',
+    ],
+  },
+});
+
+module.exports = config;
