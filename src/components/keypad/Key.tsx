@@ -1,10 +1,10 @@
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet, View, type PointerEvent } from 'react-native';
+import { Platform, StyleSheet, type PointerEvent, type View } from 'react-native';
 
 import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { Touchable } from '@/components/Touchable';
 import type { KeyHighlight } from '@/hooks/useKeyHighlight';
-import { faceOf, paint, radius, stroke, useLook } from '@/theme';
+import { faceOf, paint, radius, useLook } from '@/theme';
 import type { Size } from '@/types/geometry';
 import type { HighlightLevel } from '@/types/settings';
 
@@ -48,7 +48,8 @@ function KeyView<Action>(props: KeyProps<Action>): ReactElement {
     else enter(spec);
   }
 
-  const isRound = spec.kind === 'operator' || spec.kind === 'primary';
+  // A pending operator changes shape. A line under it would turn + into ± and − into =.
+  const isRound = !isPending && (spec.kind === 'operator' || spec.kind === 'primary');
   const borderRadius = isRound ? Math.min(size.width, size.height) / 2 : radius.large;
   return (
     <Touchable
@@ -79,7 +80,6 @@ function KeyView<Action>(props: KeyProps<Action>): ReactElement {
         )}
       </AfterFirstFrame>
       <KeyLabel spec={spec} keySize={size} color={face.ink} />
-      {isPending && <View style={[styles.pendingBar, { backgroundColor: face.ink }]} />}
     </Touchable>
   );
 }
@@ -88,12 +88,4 @@ export const Key = memo(KeyView) as typeof KeyView;
 
 const styles = StyleSheet.create({
   key: { alignItems: 'center', justifyContent: 'center' },
-  pendingBar: {
-    position: 'absolute',
-    bottom: '13%',
-    width: '36%',
-    height: stroke.thick,
-    borderRadius: radius.small,
-    pointerEvents: 'none',
-  },
 });
