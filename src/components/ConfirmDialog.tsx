@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { announce, moveFocusTo } from '@/services/feedback';
+import { announceInTurn, moveFocusTo } from '@/services/feedback';
 import { lastPressedControl } from '@/services/touch';
 import { useStore } from '@/store';
 import type { Question } from '@/store/slices/noticesSlice';
@@ -32,7 +32,7 @@ function OpenDialog({ question }: { question: Question }): ReactElement {
 
   function introduce(): void {
     moveFocusTo(cancelButton.current);
-    announce(title);
+    announceInTurn(title);
   }
 
   return (

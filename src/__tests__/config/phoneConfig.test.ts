@@ -60,6 +60,15 @@ test('the layout is never mirrored, since the keypad finds keys by position', ()
   );
 });
 
+test('what shows behind the app while it turns is black, never white', () => {
+  expect(config._internal.modResults.android.colors.resources.color).toContainEqual({
+    $: { name: 'activityBackground' },
+    _: '#000000',
+  });
+  expect(infoPlist.RCTRootViewBackgroundColor).toBe(0xff000000);
+  expect(infoPlist.UIUserInterfaceStyle).toBe('Dark');
+});
+
 test('the identifiers, icon and splash screen are our own', () => {
   const [, splash] = config.plugins.find(([name]) => name === 'expo-splash-screen');
   const pictures = [config.icon, config.android.adaptiveIcon.foregroundImage, splash.image];

@@ -14,6 +14,9 @@ export function announce(words: string): void {
   region.replaceChildren(line);
 }
 
+/** A polite region always waits its turn. */
+export const announceInTurn = announce;
+
 export function moveFocusTo(control: View | null | undefined): void {
   control?.focus();
 }
