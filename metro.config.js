@@ -20,4 +20,10 @@ config.transformer.getTransformOptions = async () => ({
   },
 });
 
+// The flags' folder has a package.json of its own, which makes Metro warn about every flag.
+config.resolver.resolveRequest = (context, name, platform) =>
+  name.startsWith('country-flag-icons/')
+    ? { type: 'sourceFile', filePath: require.resolve(name) }
+    : context.resolveRequest(context, name, platform);
+
 module.exports = config;

@@ -2,16 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 import { THEME_IDS } from '../src/types/settings';
 import { expect, test } from './support/app';
-
-const TOUR = [
-  [],
-  ['open-history'],
-  ['history-clear'],
-  ['dialog-cancel', 'nav-back', 'tab-converter'],
-  ['to-currency', 'favourite-AMD'],
-  ['nav-back', 'tab-settings'],
-  ['open-profiles'],
-];
+import { TOUR } from './support/tour';
 
 for (const themeId of THEME_IDS) {
   test(`axe finds nothing on any screen in ${themeId}`, async ({ app, page }) => {

@@ -15,8 +15,8 @@ interface ActionButtonProps extends TouchableProps {
   icon?: LucideIcon;
   isIconFilled?: boolean;
   kind?: 'plain' | 'primary';
-  /** A square with its word under its icon, for where space is short. */
-  isCompact?: boolean;
+  /** In a row: an equal share of it or, where space is short, a square with its word underneath. */
+  fit?: 'share' | 'square';
 }
 
 export function ActionButton({
@@ -25,12 +25,13 @@ export function ActionButton({
   icon,
   isIconFilled,
   kind = 'plain',
-  isCompact,
+  fit,
   style,
   ...props
 }: ActionButtonProps): ReactElement {
   const { theme, fittedScale } = useLook();
   const face = faceOf(theme, kind);
+  const isSquare = fit === 'square';
   const compactSize = (word: string): number =>
     labelSize(word, SMALLEST_TARGET - space.tiny, typeSize.caption * Math.min(fittedScale, 1));
 
@@ -38,12 +39,18 @@ export function ActionButton({
     <Touchable
       {...props}
       label={label}
-      style={[styles.button, isCompact ? styles.compact : text && styles.wide, paint(face), style]}
+      style={[
+        styles.button,
+        !isSquare && text && styles.wide,
+        fit && styles[fit],
+        paint(face),
+        style,
+      ]}
     >
       {icon && <Glyph icon={icon} color={face.ink} isFilled={isIconFilled} />}
       {text && (
         <ScaledText
-          size={isCompact ? compactSize(text) : 'body'}
+          size={isSquare ? compactSize(text) : 'body'}
           weight="heavy"
           color={face.ink}
           style={styles.text}
@@ -58,6 +65,7 @@ export function ActionButton({
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.large },
   wide: { flexDirection: 'row', gap: space.small, padding: space.small },
-  compact: { width: SMALLEST_TARGET },
+  share: { flex: 1 },
+  square: { width: SMALLEST_TARGET },
   text: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,7 +1,7 @@
 import { announce, giveHaptic, playKeyClick } from '@/services/feedback';
 import { useStore } from '@/store';
 
-/** What came of a key. One with neither field has opened something that speaks for itself. */
+/** What came of a key. One with neither field has done something that speaks for itself. */
 export interface KeyResponse {
   readonly refusal?: string;
   /** Put into words only once the display has changed. */

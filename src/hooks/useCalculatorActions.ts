@@ -19,8 +19,6 @@ import { useConverterActions } from './useConverterActions';
 
 export type CalculatorAction = CalculatorKey | 'convert';
 
-const CLEARED = 'cleared';
-
 function enter(key: CalculatorKey, format: NumberFormat): KeyResponse {
   const { calculation, refusal } = useStore.getState().pressCalculatorKey(key);
   return { refusal, describe: () => describeCalculation(calculation, format) };
@@ -28,18 +26,14 @@ function enter(key: CalculatorKey, format: NumberFormat): KeyResponse {
 
 function clear(): KeyResponse {
   const { settings, calculation, askToConfirm, pressCalculatorKey } = useStore.getState();
-  if (!settings.confirmClear || isEmptyCalculation(calculation)) {
+  function clearNow(): void {
     pressCalculatorKey('clear');
-    return { describe: () => CLEARED };
+    announce('cleared');
   }
-  askToConfirm({
-    title: 'Clear calculation?',
-    confirmLabel: 'Clear',
-    onConfirm: () => {
-      pressCalculatorKey('clear');
-      announce(CLEARED);
-    },
-  });
+  askToConfirm(
+    { title: 'Clear calculation?', confirmLabel: 'Clear', onConfirm: clearNow },
+    settings.confirmClear && !isEmptyCalculation(calculation)
+  );
   return {};
 }
 

@@ -33,10 +33,11 @@ export function useConverterActions(): ConverterActions {
       describe,
       press: (key) => pressAmountKey(key) ?? { describe },
       wouldRefuse: (key) => 'refusal' in editEntry(useStore.getState().converter.amount, key),
-      swap: () => {
-        if (!useStore.getState().settings.confirmSwap) return swapNow();
-        askToConfirm({ title: 'Swap currencies?', confirmLabel: 'Swap', onConfirm: swapNow });
-      },
+      swap: () =>
+        askToConfirm(
+          { title: 'Swap currencies?', confirmLabel: 'Swap', onConfirm: swapNow },
+          useStore.getState().settings.confirmSwap
+        ),
     };
   }, [numberFormat]);
 }

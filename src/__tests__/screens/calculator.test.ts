@@ -63,7 +63,9 @@ test('the dialog puts the focus on Cancel, then back on its opener', async () =>
   fireEvent(control('dialog'), 'show');
   await press('dialog-cancel');
   expect(focused()).toEqual(['dialog-cancel', 'key-clear']);
-  expect(spoken()).toContain('Clear calculation?');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
+    ['Clear calculation?', { queue: true }],
+  ]);
 });
 
 test('check 8: at 150% the digits grow in proportion, and no key is under 64', async () => {
@@ -89,9 +91,28 @@ test('≈ is there only while it applies, and the pending operator is marked', a
   await type('2/3*');
   expect(textOf('calc-rounded')).toBe('≈');
   expect(control('key-multiply')).toBeSelected();
+  expect(styleOf('key-multiply').borderRadius).toBeLessThan(styleOf('key-add').borderRadius);
   await type('3=');
   expect(screen.queryByTestId('calc-rounded')).toBeNull();
   expect(control('key-multiply')).not.toBeSelected();
+});
+
+test('a digit redraws no key, and an operator only its own', async () => {
+  await launch();
+  async function keysRedrawnBy(keys) {
+    const ids = keyIds(EVERY_KEY);
+    const before = ids.map((id) => control(id).props);
+    await type(keys);
+    return ids.filter((id, index) => control(id).props !== before[index]);
+  }
+  expect(await keysRedrawnBy('12')).toEqual([]);
+  expect(await keysRedrawnBy('+')).toEqual(['key-add']);
+  expect(await keysRedrawnBy('34')).toEqual([]);
+});
+
+test('the hidden title is not transparent, which would hide it from screen readers', async () => {
+  await launch();
+  expect(screen.getByRole('heading', { name: 'Calculator' })).toBeVisible();
 });
 
 test('Copy gives 20 digits with the decimal mark of the locale, and says so', async () => {

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { DeviceEventEmitter } from 'react-native';
 
 import {
   control,
@@ -7,6 +8,7 @@ import {
   press,
   restart,
   spoken,
+  styleOf,
   textOf,
   textsOf,
   type,
@@ -128,4 +130,13 @@ test('a currency without a rate says so, and so does a search without a match', 
   expect(textOf('currency-KPW')).toContain('rate unavailable');
   await press('currency-KPW');
   expect(textOf('converter-result')).toBe('rate unavailable');
+});
+
+test("the picker's last row can be scrolled clear of the keyboard", async () => {
+  await launch();
+  await press('tab-converter', 'to-currency');
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+  expect(styleOf('keyboard-room').height).toBe(300);
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(styleOf('keyboard-room').height).toBe(0);
 });

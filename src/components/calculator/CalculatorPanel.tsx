@@ -1,33 +1,17 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FittedNumber, numberRowStyle } from '@/components/FittedNumber';
-import { FixedBox } from '@/components/FixedBox';
-import { FollowingScroller } from '@/components/FollowingScroller';
-import { calcStateOf } from '@/services/calculator';
 import { displayBaseSize, SMALLEST_TARGET, type KeypadLayout } from '@/services/layout';
 import { FONT_SCALE_RANGE } from '@/services/settings';
 import { useStore } from '@/store';
 import { radius, space, stroke, useLook } from '@/theme';
 
 import { CalculatorTools } from './CalculatorTools';
+import { Display } from './Display';
 import { ExpressionLine, expressionLineHeight } from './ExpressionLine';
 
 // Below this, History and Copy shrink to squares and share a row with the expression line.
 const ROOMY_PANEL = { width: 350, height: 270 };
-
-function DisplayedNumber(props: { width: number; baseSize: number }): ReactElement {
-  const { display, rounded } = useStore(({ calculation }) => calcStateOf(calculation));
-  return (
-    <FittedNumber
-      {...props}
-      text={display}
-      rounded={rounded}
-      testID="calc-display"
-      markTestID="calc-rounded"
-    />
-  );
-}
 
 /** The tools, the expression line and the outlined display. */
 export function CalculatorPanel({
@@ -67,22 +51,14 @@ export function CalculatorPanel({
       )}
       <View style={[styles.field, padding, { borderColor: theme.accent }]}>
         {!sharesRow && <ExpressionLine />}
-        <FixedBox style={styles.fill}>
-          <FollowingScroller label="Display" contentContainerStyle={styles.display}>
-            <View style={numberRowStyle}>
-              <DisplayedNumber width={width} baseSize={baseSize} />
-            </View>
-          </FollowingScroller>
-        </FixedBox>
+        <Display width={width} baseSize={baseSize} />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   tools: { flexDirection: 'row' },
   sharedLine: { flex: 1, justifyContent: 'center', paddingHorizontal: space.tiny },
   field: { flex: 1, borderRadius: radius.large, borderWidth: stroke.medium },
-  display: { flexGrow: 1, justifyContent: 'flex-end' },
 });

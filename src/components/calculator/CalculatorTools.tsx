@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { useCopy } from '@/hooks/useCopy';
@@ -13,7 +12,7 @@ import { useStore } from '@/store';
 export function CalculatorTools({ isCompact }: { isCompact: boolean }): ReactElement {
   const navigation = useNavigation();
   const copy = useCopy();
-  const shared = { isCompact, style: !isCompact && styles.wide };
+  const fit = isCompact ? 'square' : 'share';
 
   function copyDisplay(): void {
     const number = displayedNumber(useStore.getState().calculation);
@@ -23,15 +22,13 @@ export function CalculatorTools({ isCompact }: { isCompact: boolean }): ReactEle
   return (
     <>
       <ActionButton
-        {...shared}
+        fit={fit}
         testID="open-history"
         label="History"
         icon={History}
         onPress={() => navigation.navigate('History')}
       />
-      <ActionButton {...shared} testID="calc-copy" label="Copy" icon={Copy} onPress={copyDisplay} />
+      <ActionButton fit={fit} testID="calc-copy" label="Copy" icon={Copy} onPress={copyDisplay} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ wide: { flex: 1 } });

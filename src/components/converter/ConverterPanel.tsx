@@ -27,7 +27,7 @@ export function ConverterPanel({ layout: { panel, gap } }: { layout: KeypadLayou
   const { swap } = useConverterActions();
   const copy = useCopy();
   const isCompact = panel.height < ROOMY_HEIGHT * Math.max(1, useLook().fittedScale);
-  const shared = { isCompact, style: !isCompact && styles.wide };
+  const fit = isCompact ? 'square' : 'share';
   const number = { width: panel.width, baseSize: numberSizeFor(panel.height) };
 
   function copyResult(): void {
@@ -37,7 +37,7 @@ export function ConverterPanel({ layout: { panel, gap } }: { layout: KeypadLayou
 
   const swapButton = (
     <ActionButton
-      {...shared}
+      fit={fit}
       testID="converter-swap"
       label="Swap currencies"
       text="Swap"
@@ -47,7 +47,7 @@ export function ConverterPanel({ layout: { panel, gap } }: { layout: KeypadLayou
   );
   const copyButton = (
     <ActionButton
-      {...shared}
+      fit={fit}
       testID="converter-copy"
       label="Copy result"
       text="Copy"
@@ -57,7 +57,7 @@ export function ConverterPanel({ layout: { panel, gap } }: { layout: KeypadLayou
   );
 
   return (
-    <FixedBox style={styles.wide}>
+    <FixedBox style={styles.box}>
       <ScrollView
         // Reaches into the screen's padding, so that a focus ring is not clipped.
         style={{ marginTop: -gap, marginHorizontal: -gap }}
@@ -81,5 +81,5 @@ export function ConverterPanel({ layout: { panel, gap } }: { layout: KeypadLayou
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'space-between' },
   buttons: { flexDirection: 'row' },
-  wide: { flex: 1 },
+  box: { flex: 1 },
 });

@@ -41,6 +41,10 @@ export function displayedNumber(calculation: Calculation): Entry | null {
   return !calculation.failure && hasNumber(entry) ? entry : null;
 }
 
+export function isTyping(calculation: Calculation): boolean {
+  return displayedNumber(calculation)?.kind === 'typed';
+}
+
 export function pendingOperator({ terms, result, failure }: Calculation): Operator | null {
   return result || failure ? null : (terms.at(-1)?.operator ?? null);
 }

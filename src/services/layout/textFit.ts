@@ -23,7 +23,7 @@ const ALLOWANCE = 1.02;
 const SMALLEST_SHARE = 0.6;
 export const NUMBER_LINE_HEIGHT = 1.15;
 /** The room that the ≈ mark takes before a number, in em. */
-export const ROUNDING_MARK_EM = 0.8;
+const ROUNDING_MARK_EM = 0.8;
 
 export function widthInEm(text: string): number {
   let width = 0;

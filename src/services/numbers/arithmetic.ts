@@ -15,7 +15,7 @@ export type Operator = (typeof OPERATORS)[number];
 /** A sum with no answer that can be shown. Its message is written for the user. */
 export class ArithmeticError extends Error {}
 
-export const TOO_LARGE = 'Number too large';
+const TOO_LARGE = 'Number too large';
 const TOO_SMALL = 'Number too small';
 const DIVIDE_BY_ZERO = 'Cannot divide by zero';
 

@@ -11,7 +11,8 @@ export interface NoticesSlice {
   question: Question | null;
   /** An object, so that the same message twice is still a change. */
   toast: { readonly message: string } | null;
-  askToConfirm: (question: Question) => void;
+  /** Where a setting has turned the question off, `isWanted` is false and it counts as confirmed. */
+  askToConfirm: (question: Question, isWanted?: boolean) => void;
   answerQuestion: (isConfirmed: boolean) => void;
   showToast: (message: string) => void;
   hideToast: () => void;
@@ -20,7 +21,8 @@ export interface NoticesSlice {
 export const noticesSlice: StateCreator<NoticesSlice> = (set, get) => ({
   question: null,
   toast: null,
-  askToConfirm: (question) => set({ question }),
+  askToConfirm: (question, isWanted = true) =>
+    isWanted ? set({ question }) : question.onConfirm(),
   answerQuestion: (isConfirmed) => {
     const { question } = get();
     set({ question: null });
