@@ -1,6 +1,12 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
-/** Leaves its children out of the first frame. They follow in a render that a press can interrupt. */
+/** Leaves its children, and the modules that only they need, out of the first frame. */
 export function AfterFirstFrame({ children }: { children: () => ReactNode }): ReactNode {
-  return useDeferredValue(true, false) && children();
+  // Not a deferred value, whose render would start again at every press and might never end.
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setIsDue(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return isDue && children();
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { fitText } from '@/services/layout';
+import { fitText, NUMBER_LINE_HEIGHT } from '@/services/layout';
 import { ABOUT, localise, type WrittenNumber } from '@/services/numbers';
 import { useLook } from '@/theme';
 
+import { NumberRow } from './NumberRow';
 import { NumberText } from './NumberText';
 
 interface FittedNumberProps extends WrittenNumber {
@@ -14,7 +14,7 @@ interface FittedNumberProps extends WrittenNumber {
   markTestID?: string;
 }
 
-/** A number, or the message in its place, always whole. Its parent has `numberRowStyle`. */
+/** A number, or the message in its place, always whole. */
 export function FittedNumber(props: FittedNumberProps): ReactElement {
   const { text, rounded, width, baseSize, testID, markTestID } = props;
   const { numberFormat, fittedScale } = useLook();
@@ -26,15 +26,9 @@ export function FittedNumber(props: FittedNumberProps): ReactElement {
   });
 
   return (
-    <>
+    <NumberRow height={lines.length * fontSize * NUMBER_LINE_HEIGHT}>
       {rounded && <NumberText testID={markTestID} fontSize={fontSize} lines={[ABOUT]} />}
       <NumberText testID={testID} fontSize={fontSize} lines={lines} align="right" />
-    </>
+    </NumberRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'flex-end', columnGap: 2 },
-});
-
-export const numberRowStyle = styles.row;

@@ -17,6 +17,7 @@ export async function launch(settings) {
   if (settings) store('settings', { settings });
   useStore.setState(useStore.getInitialState(), true);
   render(<App />);
+  await wait(); // For the stored data, and then for the first frame.
   await wait(50);
 }
 

@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { FittedNumber, numberRowStyle } from '@/components/FittedNumber';
+import { FittedNumber } from '@/components/FittedNumber';
 import { FixedBox } from '@/components/FixedBox';
 import { FollowingScroller } from '@/components/FollowingScroller';
 import { useStoreAfterDisplay } from '@/hooks/useStoreAfterDisplay';
 import { calcStateOf, isTyping } from '@/services/calculator';
+import { SMALLEST_DISPLAY_SIZE } from '@/services/layout';
 import { useStore } from '@/store';
 
 interface DisplayProps {
@@ -28,15 +29,15 @@ const DisplayedNumber = memo(function DisplayedNumber(props: DisplayProps): Reac
 
 /** Where a number cannot all fit, shows the digit just typed, or an answer's leading digits. */
 export function Display(props: DisplayProps): ReactElement {
+  // A larger size is chosen only where every number fits.
+  const mayScroll = props.baseSize === SMALLEST_DISPLAY_SIZE;
   const follows = useStoreAfterDisplay(({ calculation }) =>
-    isTyping(calculation) ? 'end' : 'start'
+    mayScroll && !isTyping(calculation) ? 'start' : 'end'
   );
   return (
     <FixedBox style={styles.box}>
       <FollowingScroller label="Display" follows={follows} contentContainerStyle={styles.content}>
-        <View style={numberRowStyle}>
-          <DisplayedNumber {...props} />
-        </View>
+        <DisplayedNumber {...props} />
       </FollowingScroller>
     </FixedBox>
   );

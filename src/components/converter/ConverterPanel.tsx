@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
-import { FixedBox } from '@/components/FixedBox';
 import { useConverterActions } from '@/hooks/useConverterActions';
 import { useCopy } from '@/hooks/useCopy';
 import { convert } from '@/services/converter';
@@ -57,29 +56,26 @@ export function ConverterPanel({ layout: { panel, gap } }: { layout: KeypadLayou
   );
 
   return (
-    <FixedBox style={styles.box}>
-      <ScrollView
-        // Reaches into the screen's padding, so that a focus ring is not clipped.
-        style={{ marginTop: -gap, marginHorizontal: -gap }}
-        contentContainerStyle={[styles.content, { gap, padding: gap, paddingBottom: 0 }]}
-        showsVerticalScrollIndicator={false}
-      >
-        <ConverterSide {...number} side="fromCode" beside={isCompact && swapButton} />
-        {!isCompact && (
-          <View style={[styles.buttons, { gap }]}>
-            {swapButton}
-            {copyButton}
-          </View>
-        )}
-        <ConverterSide {...number} side="toCode" beside={isCompact && copyButton} />
-        <RatesStatus />
-      </ScrollView>
-    </FixedBox>
+    <ScrollView
+      // Reaches into the screen's padding, so that a focus ring is not clipped.
+      style={{ marginTop: -gap, marginHorizontal: -gap }}
+      contentContainerStyle={[styles.content, { gap, padding: gap, paddingBottom: 0 }]}
+      showsVerticalScrollIndicator={false}
+    >
+      <ConverterSide {...number} side="fromCode" beside={isCompact && swapButton} />
+      {!isCompact && (
+        <View style={[styles.buttons, { gap }]}>
+          {swapButton}
+          {copyButton}
+        </View>
+      )}
+      <ConverterSide {...number} side="toCode" beside={isCompact && copyButton} />
+      <RatesStatus />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'space-between' },
   buttons: { flexDirection: 'row' },
-  box: { flex: 1 },
 });

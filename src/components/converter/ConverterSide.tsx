@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FittedNumber, numberRowStyle } from '@/components/FittedNumber';
+import { FittedNumber } from '@/components/FittedNumber';
 import { convert, type CurrencyPair } from '@/services/converter';
 import { currencyOf } from '@/services/currencies';
 import { NUMBER_LINE_HEIGHT } from '@/services/layout';
@@ -66,9 +66,7 @@ export function ConverterSide({ side, beside, width, baseSize }: ConverterSidePr
         {beside}
       </View>
       <View style={[styles.field, field]}>
-        <View style={numberRowStyle}>
-          <Number width={width - 2 * (stroke.medium + space.small)} baseSize={baseSize} />
-        </View>
+        <Number width={width - 2 * (stroke.medium + space.small)} baseSize={baseSize} />
       </View>
     </View>
   );

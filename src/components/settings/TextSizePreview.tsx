@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FittedNumber, numberRowStyle } from '@/components/FittedNumber';
+import { FittedNumber } from '@/components/FittedNumber';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { SMALLEST_DISPLAY_SIZE } from '@/services/layout';
 import { radius, space, stroke, useLook } from '@/theme';
@@ -10,7 +10,7 @@ export function TextSizePreview(): ReactElement {
   const { theme } = useLook();
   const width = useContentWidth() - 2 * (space.medium + stroke.medium);
   return (
-    <View style={[numberRowStyle, styles.preview, { borderColor: theme.accent }]}>
+    <View style={[styles.preview, { borderColor: theme.accent }]}>
       <FittedNumber
         testID="fontScale-preview"
         text="123.4"

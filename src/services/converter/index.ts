@@ -41,6 +41,7 @@ export const DEFAULT_CONVERTER: ConverterState = {
 
 export const NO_RATE = 'rate unavailable';
 const RATE_DIGITS = 4;
+const TOO_LONG_TO_SPELL = new RegExp(`^-?\\d{${SCIENTIFIC_FROM_EXPONENT + 1}}`);
 
 type Rates = RateSnapshot['rates'];
 
@@ -72,7 +73,7 @@ export function convert(state: ConverterState, rates: Rates): Conversion {
 
   const value = operate(valueOfEntry(state.amount), '*', rate);
   const fixed = toFixedText(value, currencyOf(state.toCode).decimals);
-  if (new Decimal20(fixed).e < SCIENTIFIC_FROM_EXPONENT) {
+  if (!TOO_LONG_TO_SPELL.test(fixed)) {
     return { text: withTrueMinus(fixed), rounded: false, decimalText: fixed };
   }
 

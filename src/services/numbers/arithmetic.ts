@@ -1,13 +1,6 @@
 import type { Fraction } from 'fraction.js';
 
-import {
-  Decimal20,
-  divideOut,
-  powerOfTen,
-  standInFor,
-  valueOfText,
-  type ExactValue,
-} from './exactValue';
+import { Decimal20, divideOut, powerOfTen, standInFor, type ExactValue } from './exactValue';
 
 export const OPERATORS = ['+', '-', '*', '/'] as const;
 export type Operator = (typeof OPERATORS)[number];
@@ -50,11 +43,8 @@ export function withinLimits(value: ExactValue): ExactValue {
   return kept;
 }
 
-const HALF = valueOfText('0.5').fraction;
-
 /** Rounds once, from the exact value, with halves away from zero. */
-export function toFixedText({ fraction }: ExactValue, places: number): string {
-  const units = fraction.abs().mul(powerOfTen(places)).add(HALF);
-  const signedUnits = (fraction.s * units.n) / units.d;
-  return new Decimal20(`${signedUnits}e-${places}`).toFixed(places);
+export function toFixedText({ fraction: { s, n, d } }: ExactValue, places: number): string {
+  const units = (2n * n * powerOfTen(places) + d) / (2n * d);
+  return new Decimal20(`${s * units}e-${places}`).toFixed(places);
 }

@@ -20,11 +20,12 @@ export function withTrueMinus(text: string): string {
 }
 
 export const writeValue = oncePer((value: ExactValue): WrittenNumber => {
-  const shown = toDecimal(value).toSignificantDigits(SHOWN_DIGITS);
+  const decimal = toDecimal(value);
+  const shown = decimal.toSignificantDigits(SHOWN_DIGITS);
   const isScientific = shown.e >= SCIENTIFIC_FROM_EXPONENT || shown.e < SCIENTIFIC_BELOW_EXPONENT;
   return {
     text: withTrueMinus(isScientific ? shown.toExponential().replace('+', '') : shown.toFixed()),
-    rounded: standInFor(value, shown).approximate,
+    rounded: !shown.eq(decimal) || standInFor(value, shown).approximate,
   };
 });
 
