@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ICON_SIZE, ICON_STROKE } from '@/theme';
+import { GLYPH_SIZE, GLYPH_STROKE } from '@/theme';
 
 interface GlyphProps {
   icon: LucideIcon;
@@ -12,13 +12,13 @@ interface GlyphProps {
 }
 
 export const Glyph = memo(function Glyph(props: GlyphProps): ReactElement {
-  const { icon: Icon, color, size = ICON_SIZE, isFilled } = props;
+  const { icon: Icon, color, size = GLYPH_SIZE, isFilled } = props;
   return (
     <Icon
       color={color}
       fill={isFilled ? color : 'none'}
       size={size}
-      strokeWidth={ICON_STROKE}
+      strokeWidth={GLYPH_STROKE}
       style={styles.icon}
     />
   );

@@ -16,21 +16,21 @@ import type { StackRoutes, TabRoutes } from '@/types/routes';
 import { withScreenLook } from './ScreenLook';
 import { TabBar } from './TabBar';
 
-const Tab = createBottomTabNavigator<TabRoutes>();
-const Stack = createNativeStackNavigator<StackRoutes>();
+const TabNav = createBottomTabNavigator<TabRoutes>();
+const StackNav = createNativeStackNavigator<StackRoutes>();
 
 // With `getComponent`, a screen's code runs only once it is opened (see metro.config.js).
 function Tabs(): ReactElement {
   return (
-    <Tab.Navigator
+    <TabNav.Navigator
       screenLayout={withScreenLook}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tab.Screen name="Calculator" component={CalculatorScreen} />
-      <Tab.Screen name="Converter" getComponent={() => ConverterScreen} />
-      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
-    </Tab.Navigator>
+      <TabNav.Screen name="Calculator" component={CalculatorScreen} />
+      <TabNav.Screen name="Converter" getComponent={() => ConverterScreen} />
+      <TabNav.Screen name="Settings" getComponent={() => SettingsScreen} />
+    </TabNav.Navigator>
   );
 }
 
@@ -55,12 +55,12 @@ export function Routes(): ReactElement {
 
   return (
     <NavigationContainer theme={navigatorTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="History" getComponent={() => HistoryScreen} />
-        <Stack.Screen name="Profiles" getComponent={() => ProfilesScreen} />
-        <Stack.Screen name="CurrencyPicker" getComponent={() => CurrencyPickerScreen} />
-      </Stack.Navigator>
+      <StackNav.Navigator screenOptions={{ headerShown: false, animation }}>
+        <StackNav.Screen name="Tabs" component={Tabs} />
+        <StackNav.Screen name="History" getComponent={() => HistoryScreen} />
+        <StackNav.Screen name="Profiles" getComponent={() => ProfilesScreen} />
+        <StackNav.Screen name="CurrencyPicker" getComponent={() => CurrencyPickerScreen} />
+      </StackNav.Navigator>
     </NavigationContainer>
   );
 }

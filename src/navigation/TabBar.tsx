@@ -14,7 +14,7 @@ import { labelSize } from '@/services/layout';
 import { radius, space, TAB_BAR_HEIGHT, typeSize, useLook } from '@/theme';
 import type { TabRoutes } from '@/types/routes';
 
-const ICONS: Record<keyof TabRoutes, LucideIcon> = { Calculator, Converter: Coins, Settings };
+const TAB_GLYPHS: Record<keyof TabRoutes, LucideIcon> = { Calculator, Converter: Coins, Settings };
 const LARGEST_LABEL = 24;
 // VoiceOver has no trait for the tab role, and would not say that a tab can be pressed.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -46,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           >
             <View style={[styles.pill, isSelected && { backgroundColor: theme.accent }]}>
               <Glyph
-                icon={ICONS[name as keyof TabRoutes]}
+                icon={TAB_GLYPHS[name as keyof TabRoutes]}
                 color={isSelected ? theme.accentText : ink}
               />
             </View>

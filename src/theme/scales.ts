@@ -8,8 +8,8 @@ export const typeSize = { caption: 16, body: 20, heading: 24 } as const;
 // Weight comes from the family alone: Android drops a loaded font that is given a fontWeight.
 export const typeface = { plain: 'Lexend_500Medium', heavy: 'Lexend_800ExtraBold' } as const;
 
-export const ICON_SIZE = 28;
-export const ICON_STROKE = 2.5;
+export const GLYPH_SIZE = 28;
+export const GLYPH_STROKE = 2.5;
 export const TAB_BAR_HEIGHT = 64;
 
 /** How far the system's text size may multiply ours. Keys and numbers have a fixed space. */

@@ -6,7 +6,7 @@ import { Glyph } from '@/components/Glyph';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { SMALLEST_TARGET } from '@/services/layout';
 import {
-  ICON_SIZE,
+  GLYPH_SIZE,
   radius,
   space,
   stroke,
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   field: { alignSelf: 'center', justifyContent: 'center', marginBottom: space.tiny },
   input: {
     minHeight: SMALLEST_TARGET,
-    paddingLeft: ICON_SIZE + space.huge,
+    paddingLeft: GLYPH_SIZE + space.huge,
     paddingRight: space.small,
     fontFamily: typeface.plain,
     borderRadius: radius.large,

@@ -62,12 +62,12 @@ function rateOf({ fromCode, toCode }: CurrencyPair, rates: Rates): ExactValue | 
   return rate;
 }
 
-export interface Conversion extends WrittenNumber {
+export interface ConvertedAmount extends WrittenNumber {
   /** The result for the clipboard; null when `text` is a message and not a number. */
   readonly decimalText: string | null;
 }
 
-export function convert(state: ConverterState, rates: Rates): Conversion {
+export function convert(state: ConverterState, rates: Rates): ConvertedAmount {
   const rate = rateOf(state, rates);
   if (!rate) return { text: NO_RATE, rounded: false, decimalText: null };
 

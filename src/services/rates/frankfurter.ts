@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import { isUsableRate, snapshotSchema, type RateSnapshot, type RateSource } from './snapshot';
 
-const TIMEOUT_MS = 10_000;
+const CUT_OFF_MS = 10_000;
 const LARGEST_REPLY = 1_000_000;
 
 const rowSchema = z.object({
@@ -44,7 +44,7 @@ async function download(url: string, signal: AbortSignal): Promise<string> {
 }
 
 /** The Frankfurter v2 API. `url` must ask for USD as the base. */
-export function frankfurterSource(url: string, timeoutMs = TIMEOUT_MS): RateSource {
+export function frankfurterSource(url: string, timeoutMs = CUT_OFF_MS): RateSource {
   return {
     async fetchLatest() {
       // React Native has no AbortSignal.timeout.
