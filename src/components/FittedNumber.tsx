@@ -18,17 +18,21 @@ interface FittedNumberProps extends WrittenNumber {
 export function FittedNumber(props: FittedNumberProps): ReactElement {
   const { text, rounded, width, baseSize, testID, markTestID } = props;
   const { numberFormat, fittedScale } = useLook();
+  const fullSize = baseSize * fittedScale;
   const { fontSize, lines } = fitText(localise(text, numberFormat), {
     width,
-    fontSize: baseSize * fittedScale,
+    fontSize: fullSize,
     groupMark: numberFormat.groupMark,
     rounded,
   });
+  // A number that shrinks keeps its height, so that nothing around it moves.
+  const height = Math.max(fullSize, lines.length * fontSize) * NUMBER_LINE_HEIGHT;
+  const type = { fontSize, lineHeight: height / lines.length };
 
   return (
-    <NumberRow height={lines.length * fontSize * NUMBER_LINE_HEIGHT}>
-      {rounded && <NumberText testID={markTestID} fontSize={fontSize} lines={[ABOUT]} />}
-      <NumberText testID={testID} fontSize={fontSize} lines={lines} align="right" />
+    <NumberRow height={height}>
+      {rounded && <NumberText {...type} testID={markTestID} lines={[ABOUT]} />}
+      <NumberText {...type} testID={testID} lines={lines} align="right" />
     </NumberRow>
   );
 }

@@ -1,6 +1,5 @@
 import type { CSSProperties, ReactElement } from 'react';
 
-import { NUMBER_LINE_HEIGHT } from '@/services/layout';
 import { typeface, useLook } from '@/theme';
 
 import type { NumberTextProps } from './NumberText';
@@ -9,12 +8,13 @@ import type { NumberTextProps } from './NumberText';
 const LINE: CSSProperties = { display: 'block' };
 
 /** A plain element, since react-native-web's Text would cost a key more than its arithmetic. */
-export function NumberText({ lines, fontSize, align, testID }: NumberTextProps): ReactElement {
+export function NumberText(props: NumberTextProps): ReactElement {
+  const { lines, fontSize, lineHeight, align, testID } = props;
   const style: CSSProperties = {
     color: useLook().theme.foreground,
     fontFamily: typeface.heavy,
     fontSize,
-    lineHeight: NUMBER_LINE_HEIGHT,
+    lineHeight: lineHeight && `${lineHeight}px`,
     textAlign: align,
     whiteSpace: 'pre',
   };

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { FittedNumber } from '@/components/FittedNumber';
 import { convert, type CurrencyPair } from '@/services/converter';
 import { currencyOf } from '@/services/currencies';
-import { NUMBER_LINE_HEIGHT } from '@/services/layout';
 import { writeEntry } from '@/services/numbers';
 import { useStore } from '@/store';
 import { radius, space, stroke, useLook } from '@/theme';
@@ -45,12 +44,9 @@ interface ConverterSideProps extends NumberProps {
 export function ConverterSide({ side, beside, width, baseSize }: ConverterSideProps): ReactElement {
   const { testID, prefix, Number } = SIDES[side];
   const navigation = useNavigation();
-  const { theme, fittedScale } = useLook();
+  const { theme } = useLook();
   const code = useStore(({ converter }) => converter[side]);
-  const field = {
-    borderColor: side === 'fromCode' ? theme.accent : theme.background,
-    minHeight: baseSize * fittedScale * NUMBER_LINE_HEIGHT + 2 * stroke.medium + space.tiny,
-  };
+  const borderColor = side === 'fromCode' ? theme.accent : theme.background;
 
   return (
     <View style={styles.side}>
@@ -65,7 +61,7 @@ export function ConverterSide({ side, beside, width, baseSize }: ConverterSidePr
         />
         {beside}
       </View>
-      <View style={[styles.field, field]}>
+      <View style={[styles.field, { borderColor }]}>
         <Number width={width - 2 * (stroke.medium + space.small)} baseSize={baseSize} />
       </View>
     </View>
@@ -76,8 +72,8 @@ const styles = StyleSheet.create({
   side: { gap: space.tiny },
   row: { flexDirection: 'row', gap: space.tiny },
   field: {
-    justifyContent: 'center',
     paddingHorizontal: space.small,
+    paddingVertical: space.tiny / 2,
     borderRadius: radius.large,
     borderWidth: stroke.medium,
   },
