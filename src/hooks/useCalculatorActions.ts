@@ -11,6 +11,7 @@ import {
 } from '@/services/calculator';
 import { announce } from '@/services/feedback';
 import type { NumberFormat } from '@/services/numbers';
+import { afterDisplay } from '@/services/timing';
 import { useStore } from '@/store';
 import { useLook } from '@/theme';
 
@@ -28,7 +29,7 @@ function clear(): KeyResponse {
   const { settings, calculation, askToConfirm, pressCalculatorKey } = useStore.getState();
   function clearNow(): void {
     pressCalculatorKey('clear');
-    announce('cleared');
+    afterDisplay(() => announce('cleared'));
   }
   askToConfirm(
     { title: 'Clear calculation?', confirmLabel: 'Clear', onConfirm: clearNow },

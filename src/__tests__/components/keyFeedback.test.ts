@@ -86,6 +86,13 @@ test('each press is announced once, also when the display stays the same', async
   ]);
 });
 
+test('two keys in one turn are announced in the order pressed', async () => {
+  await launch();
+  fireEvent.press(control('key-5'));
+  await press('key-clear');
+  expect(spoken()).toEqual(['5', 'cleared']);
+});
+
 test('every key has a label in words, and the role that suits the platform', async () => {
   await launch();
   const keys = keyIds(EVERY_KEY).map((id) => control(id).props);
