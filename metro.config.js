@@ -7,16 +7,6 @@ config.transformer.getTransformOptions = async () => ({
     experimentalImportSupport: true,
     // A module runs when it is first used, so that the keypad waits for no other screen's code.
     inlineRequires: true,
-    nonInlinedRequires: [
-      'react',
-      'react/jsx-runtime',
-      'react-native',
-      // Worklets 0.5 reads a global that this module sets, and without it takes the web for a phone.
-      './runtimeKind',
-      '../runtimeKind',
-      './runtimeKind.js',
-      '../runtimeKind.js',
-    ],
   },
 });
 

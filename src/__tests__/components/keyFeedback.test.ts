@@ -1,5 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
-import { Audio } from 'expo-av';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { impactAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -35,16 +35,16 @@ test.each([
 test('no sound is loaded while sounds are off', async () => {
   await launch();
   await type('12');
-  expect(Audio.setAudioModeAsync).not.toHaveBeenCalled();
-  expect(Audio.Sound.createAsync).not.toHaveBeenCalled();
+  expect(setAudioModeAsync).not.toHaveBeenCalled();
+  expect(createAudioPlayer).not.toHaveBeenCalled();
 });
 
 test('check 6: accepted keys click, until Low Sensory silences them', async () => {
   await launch({ soundsOn: true });
   await type('1..');
-  expect(device.sound.replayAsync).toHaveBeenCalledTimes(2);
-  expect(Audio.setAudioModeAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ playsInSilentModeIOS: false, interruptionModeIOS: 0 })
+  expect(device.sound.play).toHaveBeenCalledTimes(2);
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' })
   );
 
   await press('tab-settings', 'open-profiles', 'profile-low_sensory', 'nav-back');
@@ -52,8 +52,8 @@ test('check 6: accepted keys click, until Low Sensory silences them', async () =
   expect(control('soundsOn')).not.toBeChecked();
   expect(control('reduceMotion')).toBeChecked();
   await press('tab-calculator', 'key-5');
-  expect(device.sound.replayAsync).toHaveBeenCalledTimes(2);
-  expect(device.sound.unloadAsync).toHaveBeenCalledTimes(1);
+  expect(device.sound.play).toHaveBeenCalledTimes(2);
+  expect(device.sound.remove).toHaveBeenCalledTimes(1);
 });
 
 test("Android's system click is off for keys and tabs", async () => {
@@ -66,7 +66,7 @@ test("Android's system click is off for keys and tabs", async () => {
 
 test('a failing motor or speaker blocks no key', async () => {
   impactAsync.mockRejectedValueOnce(new Error('No motor'));
-  Audio.Sound.createAsync.mockRejectedValueOnce(new Error('No audio'));
+  setAudioModeAsync.mockRejectedValueOnce(new Error('No audio'));
   await launch({ soundsOn: true });
   await type('12');
   expect(textOf('calc-display')).toBe('12');

@@ -16,14 +16,15 @@ const { manifest } = config._internal.modResults.android.manifest;
 const { infoPlist } = config._internal.modResults.ios;
 const [application] = manifest.application;
 
-test('Android asks only for the network, vibration and audio mixing', () => {
+test('Android asks only for the network and vibration, and cannot change the speaker or call mode', () => {
   const named = (isRemoved) =>
     manifest['uses-permission']
       .filter(({ $ }) => ($['tools:node'] === 'remove') === isRemoved)
       .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
       .sort();
-  expect(named(false)).toEqual(['INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE']);
+  expect(named(false)).toEqual(['INTERNET', 'VIBRATE']);
   expect(named(true)).toEqual([
+    'MODIFY_AUDIO_SETTINGS',
     'READ_EXTERNAL_STORAGE',
     'RECORD_AUDIO',
     'SYSTEM_ALERT_WINDOW',
@@ -33,6 +34,16 @@ test('Android asks only for the network, vibration and audio mixing', () => {
 
 test('iOS asks for no permission', () => {
   expect(Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
+});
+
+test('iOS has the scene manifest without which iOS 27 does not launch an app', () => {
+  expect(Object.keys(infoPlist.UIApplicationSceneManifest.UISceneConfigurations)).toEqual([
+    'UIWindowSceneSessionRoleApplication',
+  ]);
+});
+
+test('nothing plays in the background', () => {
+  expect([infoPlist.UIBackgroundModes, application.service]).toEqual([undefined, undefined]);
 });
 
 test('Android makes no cloud backup', () => {

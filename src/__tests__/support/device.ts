@@ -12,7 +12,7 @@ function freshDevice() {
     appStateListeners: new Set(),
     motionListeners: new Set(),
     reply: async () => ({ status: 200, text: async () => JSON.stringify(providerReply()) }),
-    sound: { replayAsync: jest.fn(async () => {}), unloadAsync: jest.fn(async () => {}) },
+    sound: { seekTo: jest.fn(async () => {}), play: jest.fn(), remove: jest.fn() },
   };
 }
 

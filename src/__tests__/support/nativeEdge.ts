@@ -34,13 +34,11 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => {}),
 }));
-jest.mock('expo-av', () => ({
-  ...jest.requireActual('expo-av/build/Audio.types'),
-  Audio: {
-    setAudioModeAsync: jest.fn(async () => {}),
-    Sound: { createAsync: jest.fn(async () => ({ sound: mockDevice.sound })) },
-  },
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(() => mockDevice.sound),
 }));
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-constants', () => ({ expoConfig: require('../../../app.json').expo }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));

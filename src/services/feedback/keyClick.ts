@@ -1,34 +1,35 @@
-import { Audio, InterruptionModeAndroid, InterruptionModeIOS } from 'expo-av';
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+
+import { logFailure } from '@/services/log';
 
 import clickAsset from '../../../assets/key-click.wav';
 
-// The only file that knows expo-av, which ends with Expo SDK 54.
-let click: Promise<Audio.Sound> | null = null;
+let click: Promise<AudioPlayer> | null = null;
 
-// A sound that fails must never get in the way of a key.
-const staySilent = (): void => undefined;
-
-async function load(): Promise<Audio.Sound> {
-  await Audio.setAudioModeAsync({
-    playsInSilentModeIOS: false,
-    interruptionModeIOS: InterruptionModeIOS.MixWithOthers,
-    interruptionModeAndroid: InterruptionModeAndroid.DuckOthers,
-    shouldDuckAndroid: true,
-  });
-  return (await Audio.Sound.createAsync(clickAsset)).sound;
+async function load(): Promise<AudioPlayer> {
+  // Without this mode Android would pause music for each click. The same call would also switch
+  // to the speaker and end call mode, so app.json blocks the permission that those two need.
+  await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
+  // Or iOS would close the audio session after each click, and cut off a voice that is speaking.
+  return createAudioPlayer(clickAsset, { keepAudioSessionActive: true });
 }
 
 /** Loads the click, and returns the function that unloads it. */
 export function loadKeyClick(): () => void {
   const loading = load();
-  loading.catch(staySilent);
+  loading.catch(logFailure);
   click = loading;
   return () => {
     click = null;
-    loading.then((sound) => sound.unloadAsync()).catch(staySilent);
+    loading.then((player) => player.remove()).catch(logFailure);
   };
 }
 
 export function playKeyClick(): void {
-  click?.then((sound) => sound.replayAsync()).catch(staySilent);
+  click
+    ?.then(async (player) => {
+      await player.seekTo(0);
+      player.play();
+    })
+    .catch(logFailure);
 }
