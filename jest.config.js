@@ -17,7 +17,9 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/__tests__/{components,screens,store}/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/nativeEdge.ts'],
+  setupFilesAfterEnv: ['storageEdge', 'nativeEdge'].map(
+    (name) => `<rootDir>/src/__tests__/support/${name}.ts`
+  ),
   transform: { '\\.mjs$': 'babel-jest', '\\.wav$': 'jest-expo/src/preset/assetFileTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
   moduleNameMapper,

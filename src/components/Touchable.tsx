@@ -26,6 +26,8 @@ export interface TouchableProps extends Omit<
   role?: Role | null;
   /** For a key, which draws a highlight of its own. */
   hasOwnHighlight?: boolean;
+  /** For a button that a second tap would undo, as it would a switch. */
+  flips?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: RefObject<View | null>;
   children?: ReactNode;

@@ -16,9 +16,10 @@ export interface KeypadActions<Action> {
 }
 
 export function giveKeyFeedback({ refusal, describe }: KeyResponse): void {
-  const { settings, showToast } = useStore.getState();
+  const { settings } = useStore.getState();
   void giveHaptic(settings.haptics, refusal !== undefined);
-  if (refusal) return showToast(refusal);
+  useStore.setState({ refusal: refusal ?? null });
+  if (refusal) return announce(refusal);
   if (settings.soundsOn) playKeyClick();
   if (describe) announce(describe());
 }

@@ -12,6 +12,7 @@ interface ConverterActions extends KeypadActions<EntryKey> {
   /** The amount and its result as they stand, in words. */
   readonly describe: () => string;
   readonly swap: () => void;
+  readonly clear: () => void;
 }
 
 export function useConverterActions(): ConverterActions {
@@ -33,6 +34,7 @@ export function useConverterActions(): ConverterActions {
       describe,
       press: (key) => pressAmountKey(key) ?? { describe },
       wouldRefuse: (key) => 'refusal' in editEntry(useStore.getState().converter.amount, key),
+      clear: () => void pressAmountKey('clearEntry'),
       swap: () =>
         askToConfirm(
           { title: 'Swap currencies?', confirmLabel: 'Swap', onConfirm: swapNow },

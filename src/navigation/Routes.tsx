@@ -1,38 +1,18 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
-import { CalculatorScreen } from '@/screens/CalculatorScreen';
-import { ConverterScreen } from '@/screens/ConverterScreen';
 import { CurrencyPickerScreen } from '@/screens/CurrencyPickerScreen';
 import { HistoryScreen } from '@/screens/HistoryScreen';
 import { ProfilesScreen } from '@/screens/ProfilesScreen';
-import { SettingsScreen } from '@/screens/SettingsScreen';
+import { SumScreen } from '@/screens/SumScreen';
 import { selectReducesMotion, useStore } from '@/store';
 import { useLook } from '@/theme';
-import type { StackRoutes, TabRoutes } from '@/types/routes';
+import type { StackRoutes } from '@/types/routes';
 
-import { withScreenLook } from './ScreenLook';
-import { TabBar } from './TabBar';
+import { Tabs } from './Tabs';
 
-const TabNav = createBottomTabNavigator<TabRoutes>();
 const StackNav = createNativeStackNavigator<StackRoutes>();
-
-// With `getComponent`, a screen's code runs only once it is opened (see metro.config.js).
-function Tabs(): ReactElement {
-  return (
-    <TabNav.Navigator
-      screenLayout={withScreenLook}
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      <TabNav.Screen name="Calculator" component={CalculatorScreen} />
-      <TabNav.Screen name="Converter" getComponent={() => ConverterScreen} />
-      <TabNav.Screen name="Settings" getComponent={() => SettingsScreen} />
-    </TabNav.Navigator>
-  );
-}
 
 export function Routes(): ReactElement {
   const { theme } = useLook();
@@ -58,6 +38,7 @@ export function Routes(): ReactElement {
       <StackNav.Navigator screenOptions={{ headerShown: false, animation }}>
         <StackNav.Screen name="Tabs" component={Tabs} />
         <StackNav.Screen name="History" getComponent={() => HistoryScreen} />
+        <StackNav.Screen name="Sum" getComponent={() => SumScreen} />
         <StackNav.Screen name="Profiles" getComponent={() => ProfilesScreen} />
         <StackNav.Screen name="CurrencyPicker" getComponent={() => CurrencyPickerScreen} />
       </StackNav.Navigator>

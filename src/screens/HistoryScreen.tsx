@@ -7,7 +7,6 @@ import { ActionButton } from '@/components/ActionButton';
 import { EmptyNote } from '@/components/EmptyNote';
 import { HistoryRow } from '@/components/history/HistoryRow';
 import { TitledScreen } from '@/components/TitledScreen';
-import { askToClearHistory } from '@/hooks/askToClearHistory';
 import { useColumnStyle } from '@/hooks/useColumnStyle';
 import { describeCalculation } from '@/services/calculator';
 import { announce } from '@/services/feedback';
@@ -18,6 +17,7 @@ import { useLook } from '@/theme';
 export function HistoryScreen(): ReactElement {
   const navigation = useNavigation();
   const history = useStore((state) => state.history);
+  const askToClearHistory = useStore((state) => state.askToClearHistory);
   const { numberFormat } = useLook();
 
   const recall = useCallback(

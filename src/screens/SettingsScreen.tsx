@@ -12,13 +12,14 @@ import { TextSizePreview } from '@/components/settings/TextSizePreview';
 import { ThemeSetting } from '@/components/settings/ThemeSetting';
 import { ToggleSetting } from '@/components/settings/ToggleSetting';
 import { TitledScreen } from '@/components/TitledScreen';
-import { askToClearHistory } from '@/hooks/askToClearHistory';
 import { useColumnStyle } from '@/hooks/useColumnStyle';
 import { FEEDBACK_MS_RANGE, FONT_SCALE_RANGE } from '@/services/settings';
+import { useStore } from '@/store';
 import { space } from '@/theme';
 import { HAPTIC_LEVELS, HIGHLIGHT_LEVELS, LONG_PRESS_SPEEDS } from '@/types/settings';
 
 export function SettingsScreen(): ReactElement {
+  const askToClearHistory = useStore((state) => state.askToClearHistory);
   return (
     <TitledScreen title="Settings">
       <ScrollView contentContainerStyle={useColumnStyle(space.large)}>

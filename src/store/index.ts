@@ -29,3 +29,5 @@ export const useStore = create<StoreState>()((...store) => ({
 export function selectReducesMotion({ settings, systemReducesMotion }: StoreState): boolean {
   return settings.reduceMotion || systemReducesMotion;
 }
+
+export { selectCalcState } from './slices/calculatorSlice';

@@ -13,6 +13,7 @@ import {
 import { afterDisplay } from '@/services/timing';
 
 import { useStore, type StoreState } from '.';
+import { selectStoredCalculator } from './slices/calculatorSlice';
 
 const SAVE_FAILED = "Couldn't save. New changes may be lost when the app closes.";
 
@@ -42,7 +43,7 @@ export async function restoreAndKeepSaved(): Promise<() => void> {
   const savers = await Promise.all([
     restore(storedSettings, ({ settings, customSettings }) => ({ settings, customSettings })),
     restore(storedHistory, ({ history }) => ({ history })),
-    restore(storedCalculation, ({ calculation }) => ({ calculation })),
+    restore(storedCalculation, selectStoredCalculator),
     restore(storedConverter, ({ converter }) => ({ converter })),
     restore(storedRates, ({ snapshot }) => ({ snapshot })),
   ]);

@@ -7,6 +7,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: undefined;
   History: undefined;
+  Sum: undefined;
   Profiles: undefined;
   CurrencyPicker: { side: 'fromCode' | 'toCode' };
 };

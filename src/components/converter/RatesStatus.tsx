@@ -8,18 +8,18 @@ import { ScaledText } from '@/components/ScaledText';
 import { writeRateLine } from '@/services/converter';
 import { utcTime } from '@/services/dates';
 import { localise } from '@/services/numbers';
-import { isStale } from '@/services/rates';
 import { useStore } from '@/store';
+import { selectAreRatesOld, selectRatesDate } from '@/store/slices/ratesSlice';
 import { radius, space, useLook } from '@/theme';
 
 export function RatesStatus(): ReactElement {
   const { theme, numberFormat } = useLook();
   const fromCode = useStore(({ converter }) => converter.fromCode);
   const toCode = useStore(({ converter }) => converter.toCode);
-  const { rates, timestamp } = useStore((state) => state.snapshot);
+  const rates = useStore(({ snapshot }) => snapshot.rates);
+  const timestamp = useStore(selectRatesDate);
   const isOffline = useStore((state) => state.isOffline);
-  // In a selector, so that the clock is read again whenever anything happens.
-  const isOld = useStore(({ snapshot }) => isStale(snapshot, Date.now()));
+  const isOld = useStore(selectAreRatesOld);
 
   return (
     <View style={styles.status}>

@@ -40,18 +40,10 @@ export const HistoryRow = memo(function HistoryRow({
     groupMark: numberFormat.groupMark,
   });
 
-  const offerDelete = useCallback(() => {
-    const { askToConfirm, deleteHistoryEntry, showToast } = useStore.getState();
-    askToConfirm({
-      title: 'Delete this calculation?',
-      detail: shown,
-      confirmLabel: 'Delete',
-      onConfirm: () => {
-        deleteHistoryEntry(entry.id);
-        showToast('Deleted');
-      },
-    });
-  }, [entry.id, shown]);
+  const offerDelete = useCallback(
+    () => useStore.getState().askToDeleteEntry(entry.id, shown),
+    [entry.id, shown]
+  );
   const { gesture, slideStyle, rowProps } = useDeleteGesture(offerDelete);
 
   // A mouse that has swiped or held the row still clicks it as it lets go.

@@ -13,13 +13,16 @@ export const SETTING_TITLES: Record<SettingName, string> = {
   fontScale: 'Text size',
   highlightIntensity: 'Key highlight',
   simplifiedUi: 'Simplified interface',
+  twoDecimals: 'Two decimals',
   haptics: 'Haptics',
   soundsOn: 'Button sounds',
+  soundKind: 'Sound',
   reduceMotion: 'Reduce Motion',
   feedbackMs: 'Feedback duration',
   confirmClear: 'Confirm before clear',
   confirmSwap: 'Confirm before swap',
   longPress: 'Long press',
+  repeatGuardMs: 'Ignore repeated taps',
 };
 
 export const PROFILE_TITLES: Record<AccessProfile | 'default', string> = {

@@ -25,6 +25,8 @@ export interface CalcState {
   readonly accumulator: string;
   readonly justEvaluated: boolean;
   readonly error: string | null;
+  /** A line of help about the sum as it stands. */
+  readonly note: string | null;
 }
 
 function displayedEntry({ terms, current, result }: Calculation): Entry {
@@ -65,5 +67,6 @@ export const calcStateOf = oncePer((calculation: Calculation): CalcState => {
     },
     justEvaluated: result !== null && !failure,
     error: failure?.message ?? null,
+    note: failure ? 'Backspace gets the sum back' : null,
   };
 });

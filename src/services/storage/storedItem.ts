@@ -5,8 +5,8 @@ import { z } from 'zod/v3';
 export interface StoredItem<Value> {
   readonly key: string;
   readonly version: number;
-  /** Never throws: whatever is missing or damaged gets its default. */
-  readonly decode: (data: unknown) => Value;
+  /** Reads any version up to this one. Never throws: what is missing or damaged gets its default. */
+  readonly decode: (data: unknown, storedVersion: number) => Value;
   readonly encode: (value: Value) => unknown;
 }
 
@@ -29,7 +29,7 @@ export async function openStoredItem<Value>(item: StoredItem<Value>): Promise<Op
   const { key, version, decode, encode } = item;
   // What could not be read may still be whole, so it is never written over.
   const leaveAlone = (): OpenedItem<Value> => ({
-    value: decode(undefined),
+    value: decode(undefined, version),
     save: () => Promise.reject(new Error(`${key} holds data that could not be read`)),
   });
 
@@ -37,7 +37,7 @@ export async function openStoredItem<Value>(item: StoredItem<Value>): Promise<Op
     const envelope = readEnvelope(text);
     if (envelope && envelope.version > version) return leaveAlone();
     return {
-      value: decode(envelope?.data),
+      value: decode(envelope?.data, envelope?.version ?? version),
       save: (value) => AsyncStorage.setItem(key, JSON.stringify({ version, data: encode(value) })),
     };
   }, leaveAlone);

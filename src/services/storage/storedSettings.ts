@@ -12,7 +12,10 @@ import {
   HAPTIC_LEVELS,
   HIGHLIGHT_LEVELS,
   LONG_PRESS_SPEEDS,
+  REPEAT_GUARDS_MS,
+  SOUND_KINDS,
   THEME_IDS,
+  type RepeatGuardMs,
 } from '@/types/settings';
 
 import type { StoredItem } from './storedItem';
@@ -26,11 +29,16 @@ const settingsSchema = z
     highlightIntensity: z.enum(HIGHLIGHT_LEVELS).catch(DEFAULTS.highlightIntensity),
     haptics: z.enum(HAPTIC_LEVELS).catch(DEFAULTS.haptics),
     soundsOn: z.boolean().catch(DEFAULTS.soundsOn),
+    soundKind: z.enum(SOUND_KINDS).catch(DEFAULTS.soundKind),
     reduceMotion: z.boolean().catch(DEFAULTS.reduceMotion),
     feedbackMs: within(FEEDBACK_MS_RANGE).catch(DEFAULTS.feedbackMs),
     confirmClear: z.boolean().catch(DEFAULTS.confirmClear),
     confirmSwap: z.boolean().catch(DEFAULTS.confirmSwap),
     longPress: z.enum(LONG_PRESS_SPEEDS).catch(DEFAULTS.longPress),
+    repeatGuardMs: z
+      .custom<RepeatGuardMs>((ms) => REPEAT_GUARDS_MS.includes(ms))
+      .catch(DEFAULTS.repeatGuardMs),
+    twoDecimals: z.boolean().catch(DEFAULTS.twoDecimals),
     simplifiedUi: z.boolean().catch(DEFAULTS.simplifiedUi),
     activeProfile: z.enum([...ACCESS_PROFILES, 'default']).catch(DEFAULTS.activeProfile),
   })

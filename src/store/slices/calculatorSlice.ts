@@ -1,7 +1,9 @@
 import type { StateCreator } from 'zustand';
 
 import {
+  calcStateOf,
   EMPTY_CALCULATION,
+  type CalcState,
   pressKey,
   recallValue,
   type Calculation,
@@ -39,3 +41,14 @@ export const calculatorSlice: StateCreator<
   recall: ({ exact }) =>
     set(({ calculation }) => ({ calculation: recallValue(calculation, fromExactText(exact)) })),
 });
+
+/** What the display reads. The same object until it changes. */
+export function selectCalcState({ calculation }: CalculatorSlice): CalcState {
+  return calcStateOf(calculation);
+}
+
+export function selectStoredCalculator({ calculation }: CalculatorSlice): {
+  calculation: Calculation;
+} {
+  return { calculation };
+}

@@ -11,6 +11,8 @@ export interface NoticesSlice {
   question: Question | null;
   /** An object, so that the same message twice is still a change. */
   toast: { readonly message: string } | null;
+  /** Why the last key was refused, until a key is accepted or the screen changes. */
+  refusal: string | null;
   /** Where a setting has turned the question off, `isWanted` is false and it counts as confirmed. */
   askToConfirm: (question: Question, isWanted?: boolean) => void;
   answerQuestion: (isConfirmed: boolean) => void;
@@ -21,6 +23,7 @@ export interface NoticesSlice {
 export const noticesSlice: StateCreator<NoticesSlice> = (set, get) => ({
   question: null,
   toast: null,
+  refusal: null,
   askToConfirm: (question, isWanted = true) =>
     isWanted ? set({ question }) : question.onConfirm(),
   answerQuestion: (isConfirmed) => {

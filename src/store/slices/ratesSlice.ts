@@ -1,6 +1,12 @@
 import type { StateCreator } from 'zustand';
 
-import { BUNDLED_SNAPSHOT, isRefreshDue, rateSource, type RateSnapshot } from '@/services/rates';
+import {
+  BUNDLED_SNAPSHOT,
+  isRefreshDue,
+  isStale,
+  rateSource,
+  type RateSnapshot,
+} from '@/services/rates';
 
 import type { DeviceSlice } from './deviceSlice';
 import type { NoticesSlice } from './noticesSlice';
@@ -39,3 +45,13 @@ export const ratesSlice: StateCreator<
     if (!isUpdated && (isManual || !get().isOffline)) showToast("Couldn't update rates");
   },
 });
+
+/** The date of the converter's rates, in Unix seconds. */
+export function selectRatesDate({ snapshot }: RatesSlice): number {
+  return snapshot.timestamp;
+}
+
+/** A selector, so that the clock is read again whenever anything happens. */
+export function selectAreRatesOld({ snapshot }: RatesSlice): boolean {
+  return isStale(snapshot, Date.now());
+}
