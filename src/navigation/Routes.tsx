@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
@@ -16,6 +20,7 @@ const StackNav = createNativeStackNavigator<StackRoutes>();
 
 export function Routes(): ReactElement {
   const { theme } = useLook();
+  const navigation = useNavigationContainerRef();
   const animation = useStore(selectReducesMotion) ? 'none' : 'default';
   const navigatorTheme = useMemo(
     () => ({
@@ -33,8 +38,18 @@ export function Routes(): ReactElement {
     [theme]
   );
 
+  function noteScreen(): void {
+    const route = navigation.getCurrentRoute();
+    if (route) useStore.getState().setScreen(route.name);
+  }
+
   return (
-    <NavigationContainer theme={navigatorTheme}>
+    <NavigationContainer
+      ref={navigation}
+      theme={navigatorTheme}
+      onReady={noteScreen}
+      onStateChange={noteScreen}
+    >
       <StackNav.Navigator screenOptions={{ headerShown: false, animation }}>
         <StackNav.Screen name="Tabs" component={Tabs} />
         <StackNav.Screen name="History" getComponent={() => HistoryScreen} />
