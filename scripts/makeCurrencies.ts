@@ -1,11 +1,14 @@
-// Writes the currency table and the list of flag imports. Run it when ISO 4217 changes.
+// Writes the currency table, its countries and the flag imports. Run it when ISO 4217 changes.
 import { writeFileSync } from 'node:fs';
 
+import { countries } from 'countries-list';
 import { currencies } from 'countries-list/currencies';
 
 const FUNDS = ['BOV', 'CHE', 'CHW', 'CLF', 'COU', 'MXV', 'USN', 'UYI', 'UYW', 'VED'];
 /** Shared by several countries. Their first two letters would name other places' flags. */
 const REGIONAL = ['XAF', 'XCD', 'XCG', 'XOF', 'XPF'];
+/** Former names, by which a search for one place would find another's money. */
+const MISLEADING_ALIAS = /^(British|Dutch|East|French|Gold|Northern|Portuguese|South|Spanish)/;
 
 const table = Object.entries(currencies)
   .filter(([code, { withdrawn }]) => !withdrawn && !FUNDS.includes(code))
@@ -18,9 +21,21 @@ const table = Object.entries(currencies)
   }))
   .sort((one, other) => one.code.localeCompare(other.code));
 
+function countriesUsing(code: string): string[] {
+  return Object.values(countries)
+    .filter(({ currency }) => currency.some((used) => used === code))
+    .flatMap(({ name, alias = [] }) => [
+      name,
+      ...(name.startsWith('Saint ') ? [name.replace('Saint', 'St')] : []),
+      ...alias.filter((other) => !MISLEADING_ALIAS.test(other)),
+    ]);
+}
+
+const countryNames = Object.fromEntries(table.map(({ code }) => [code, countriesUsing(code)]));
 const flags = table.map(({ flag }) => flag).filter(Boolean);
 
 writeFileSync('src/services/currencies/currencyTable.json', JSON.stringify(table));
+writeFileSync('src/services/currencies/countryNames.json', JSON.stringify(countryNames));
 writeFileSync(
   'src/services/currencies/flagArt.ts',
   `// Written by \`npm run currencies:update\`. One import a flag, since Metro drops no unused code.

@@ -10,7 +10,7 @@ import { TitledScreen } from '@/components/TitledScreen';
 import { useColumnStyle } from '@/hooks/useColumnStyle';
 import { useConverterActions } from '@/hooks/useConverterActions';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
-import { pickerItems } from '@/services/currencies';
+import { pickerItems } from '@/services/currencies/search';
 import { announce } from '@/services/feedback';
 import { useStore } from '@/store';
 import type { StackRoutes } from '@/types/routes';

@@ -1,5 +1,5 @@
 import { convert, DEFAULT_CONVERTER, writeRateLine } from '@/services/converter';
-import { CURRENCIES, searchCurrencies } from '@/services/currencies';
+import { CURRENCIES } from '@/services/currencies';
 import { typed } from '@/services/numbers';
 import { snapshotSchema } from '@/services/rates/snapshot';
 
@@ -62,24 +62,4 @@ test('the bundled snapshot is valid, and lacks only the two untrusted rates', ()
     'KPW',
     'SYP',
   ]);
-});
-
-test.each([
-  ['krona', 'ISK SEK'],
-  ['  KRÓNA\u00a0', 'ISK SEK'],
-  ['kro\u0301na', 'ISK SEK'],
-  ['gbp', 'GBP'],
-  ['ＧＢＰ', 'GBP'],
-  ['złoty', 'PLN'],
-  ['pa’anga', 'TOP'],
-  ['sao  tome', 'STN'],
-  ['franc swiss', 'CHF'],
-  ['bosnia herzegovina', 'BAM'],
-  ['*', ''],
-])('a search for "%s" finds %s', (query, codes) => {
-  expect(
-    searchCurrencies(query)
-      .map(({ code }) => code)
-      .join(' ')
-  ).toBe(codes);
 });

@@ -1,0 +1,20 @@
+/** What people call a currency or its home, beyond the generated names. A match ranks high. */
+export const EVERYDAY_NAMES: Record<string, readonly string[]> = {
+  AED: ['Dubai', 'Abu Dhabi'],
+  BRL: ['reais'],
+  BYN: ['Belarusian rouble'],
+  CNY: ['renminbi', 'RMB'],
+  DKK: ['kroner'],
+  EUR: ['€', 'EU', 'Europe', 'European Union', 'eurozone'],
+  GBP: ['£', 'pound', 'sterling', 'quid', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
+  ILS: ['NIS'],
+  INR: ['₹', 'rupee'],
+  JPY: ['¥'],
+  KRW: ['Korea', 'won'],
+  NOK: ['kroner'],
+  PEN: ['soles'],
+  RON: ['lei'],
+  RUB: ['rouble', 'ruble'],
+  SEK: ['kronor'],
+  USD: ['$', 'dollar', 'American dollar', 'buck'],
+};
