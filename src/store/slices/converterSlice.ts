@@ -7,6 +7,7 @@ export interface ConverterSlice {
   converter: ConverterState;
   pressAmountKey: (key: EntryKey) => Refusal | undefined;
   receiveAmount: (number: Entry) => void;
+  /** Choosing the other side's currency swaps the pair. */
   chooseCurrency: (side: keyof CurrencyPair, code: string) => void;
   swapCurrencies: () => void;
   toggleFavourite: (code: string) => void;
@@ -28,7 +29,11 @@ export const converterSlice: StateCreator<ConverterSlice> = (set, get) => {
 
     receiveAmount: (number) => update({ amount: handOver(number) }),
 
-    chooseCurrency: (side, code) => update({ [side]: code }),
+    chooseCurrency: (side, code) => {
+      const otherSide = side === 'fromCode' ? 'toCode' : 'fromCode';
+      if (get().converter[otherSide] === code) get().swapCurrencies();
+      else update({ [side]: code });
+    },
 
     swapCurrencies: () => {
       const { fromCode, toCode } = get().converter;
