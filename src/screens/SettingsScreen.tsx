@@ -1,3 +1,4 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
@@ -16,10 +17,16 @@ import { useColumnStyle } from '@/hooks/useColumnStyle';
 import { FEEDBACK_MS_RANGE, FONT_SCALE_RANGE } from '@/services/settings';
 import { useStore } from '@/store';
 import { space } from '@/theme';
-import { HAPTIC_LEVELS, HIGHLIGHT_LEVELS, LONG_PRESS_SPEEDS } from '@/types/settings';
+import {
+  HAPTIC_LEVELS,
+  HIGHLIGHT_LEVELS,
+  LONG_PRESS_SPEEDS,
+  REPEAT_GUARDS_MS,
+} from '@/types/settings';
 
 export function SettingsScreen(): ReactElement {
   const askToClearHistory = useStore((state) => state.askToClearHistory);
+  const askToResetSettings = useStore((state) => state.askToResetSettings);
   return (
     <TitledScreen title="Settings">
       <ScrollView contentContainerStyle={useColumnStyle(space.large)}>
@@ -31,6 +38,7 @@ export function SettingsScreen(): ReactElement {
         <ThemeSetting />
         <SegmentedSetting name="highlightIntensity" options={HIGHLIGHT_LEVELS} />
         <ToggleSetting name="simplifiedUi" hint="Hides History and Copy on the Calculator" />
+        <ToggleSetting name="twoDecimals" hint="Shows answers to two places, such as ≈18.68" />
 
         <SectionTitle title="Sensory" />
         <SegmentedSetting name="haptics" options={HAPTIC_LEVELS} />
@@ -42,6 +50,7 @@ export function SettingsScreen(): ReactElement {
         <ToggleSetting name="confirmClear" />
         <ToggleSetting name="confirmSwap" />
         <SegmentedSetting name="longPress" options={LONG_PRESS_SPEEDS} />
+        <SegmentedSetting name="repeatGuardMs" options={REPEAT_GUARDS_MS} />
 
         <SectionTitle title="Currencies" />
         <RatesSetting />
@@ -52,6 +61,12 @@ export function SettingsScreen(): ReactElement {
           label="Clear history"
           icon={Trash}
           onPress={askToClearHistory}
+        />
+        <ActionButton
+          testID="settings-reset"
+          label="Reset settings"
+          icon={RotateCcw}
+          onPress={askToResetSettings}
         />
       </ScrollView>
     </TitledScreen>

@@ -4,7 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import { DEFAULT_SETTINGS } from '@/services/settings';
 import { useStore } from '@/store';
 
-import { control, launch, press, restart, styleOf, textOf } from '../support/app';
+import version1 from '../fixtures/stored-version-1.json';
+import { control, launch, press, restart, store, styleOf, textOf, type } from '../support/app';
 
 const settings = () => useStore.getState().settings;
 const applyProfile = (name) =>
@@ -56,6 +57,63 @@ test('Custom undoes a stray tap on a profile, also after a restart', async () =>
     feedbackMs: 250,
     activeProfile: 'custom',
   });
+});
+
+test('a profile replaces the last one, over the settings that the user chose', async () => {
+  await launch();
+  await press('tab-settings', 'confirmSwap', 'longPress-quick');
+  for (const profile of ['focus', 'high_visibility', 'low_sensory']) await applyProfile(profile);
+  expect(settings()).toMatchObject({
+    simplifiedUi: false,
+    confirmClear: false,
+    confirmSwap: true,
+    longPress: 'quick',
+    haptics: 'gentle',
+  });
+});
+
+test('one change after a profile makes all of its values Custom’s', async () => {
+  await launch();
+  await applyProfile('focus');
+  await press('haptics-off');
+  await applyProfile('low_sensory');
+  await applyProfile('custom');
+  expect(settings()).toMatchObject({ simplifiedUi: true, haptics: 'off', feedbackMs: 300 });
+});
+
+test('Reset settings asks, then forgets Custom too and keeps everything else', async () => {
+  await launch({ themeId: 'amber', fontScale: 1.2, repeatGuardMs: 600 });
+  await type('1+2=');
+  await press('tab-settings', 'settings-reset', 'dialog-cancel');
+  expect(settings().themeId).toBe('amber');
+  await press('settings-reset', 'dialog-confirm');
+  await restart();
+  expect(settings()).toEqual(DEFAULT_SETTINGS);
+  expect(useStore.getState().history).toHaveLength(1);
+  await applyProfile('custom');
+  expect(settings()).toEqual({ ...DEFAULT_SETTINGS, activeProfile: 'custom' });
+});
+
+test('version 1 settings open whole, with defaults for those added since', async () => {
+  const { data } = version1.settings;
+  store('settings', data);
+  await launch();
+  const added = { soundKind: 'click', repeatGuardMs: 0, twoDecimals: false };
+  expect(settings()).toEqual({ ...data.settings, ...added });
+  await applyProfile('custom');
+  expect(settings()).toEqual({ ...data.customSettings, ...added });
+});
+
+test('Ignore repeated taps and Two decimals start off, and are kept', async () => {
+  await launch();
+  await press('tab-settings');
+  expect(control('repeatGuardMs-0')).toBeChecked();
+  expect(textOf('repeatGuardMs-0')).toBe('Off');
+  await press('repeatGuardMs-600', 'twoDecimals');
+  await restart();
+  await press('tab-settings');
+  expect(control('repeatGuardMs-600')).toBeChecked();
+  expect(control('twoDecimals')).toBeChecked();
 });
 
 test('a theme applies at once, to the status bar too, and is there at the next start', async () => {

@@ -11,7 +11,7 @@ import type { Settings } from '@/types/settings';
 import { cellStyle, ChoiceGrid } from './ChoiceGrid';
 import { SETTING_TITLES, valueInWords } from './settingWords';
 
-type SegmentedName = 'highlightIntensity' | 'haptics' | 'longPress';
+type SegmentedName = 'highlightIntensity' | 'haptics' | 'soundKind' | 'longPress' | 'repeatGuardMs';
 
 interface SegmentedSettingProps<Name extends SegmentedName> {
   name: Name;

@@ -9,7 +9,8 @@ import { faceOf, paint, radius, space, useLook } from '@/theme';
 import { SETTING_TITLES, valueInWords } from './settingWords';
 
 interface ToggleSettingProps {
-  name: 'soundsOn' | 'reduceMotion' | 'confirmClear' | 'confirmSwap' | 'simplifiedUi';
+  name:
+    'soundsOn' | 'reduceMotion' | 'confirmClear' | 'confirmSwap' | 'simplifiedUi' | 'twoDecimals';
   hint?: string;
 }
 

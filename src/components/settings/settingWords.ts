@@ -5,6 +5,7 @@ import type {
   LongPressSpeed,
   SettingName,
   Settings,
+  SoundKind,
 } from '@/types/settings';
 import { PALETTES } from '@/theme';
 
@@ -33,7 +34,7 @@ export const PROFILE_TITLES: Record<AccessProfile | 'default', string> = {
   default: 'Default',
 };
 
-const LEVEL_WORDS: Record<HighlightLevel | HapticLevel | LongPressSpeed, string> = {
+const LEVEL_WORDS: Record<HighlightLevel | HapticLevel | LongPressSpeed | SoundKind, string> = {
   low: 'Low',
   medium: 'Medium',
   high: 'High',
@@ -44,12 +45,15 @@ const LEVEL_WORDS: Record<HighlightLevel | HapticLevel | LongPressSpeed, string>
   quick: 'Quick',
   slow: 'Slow',
   very_slow: 'Very Slow',
+  click: 'Click',
+  voice: 'Voice',
 };
 
 export function valueInWords(name: SettingName, value: Settings[SettingName]): string {
   if (typeof value === 'boolean') return value ? 'On' : 'Off';
   if (typeof value === 'number') {
-    return name === 'fontScale' ? `${Math.round(value * 100)}%` : `${value} ms`;
+    if (name === 'fontScale') return `${Math.round(value * 100)}%`;
+    return value === 0 ? 'Off' : `${value} ms`;
   }
   return name === 'themeId'
     ? PALETTES[value as Settings['themeId']].name

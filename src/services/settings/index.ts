@@ -36,9 +36,14 @@ export const LONG_PRESS_MS: Record<LongPressSpeed, number> = {
 
 export interface Preferences {
   readonly settings: Settings;
-  /** The settings as the user last edited them, which the Custom profile brings back. */
+  /** The user's own: all the settings as they stood after the last single change. */
   readonly customSettings: Settings;
 }
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  settings: DEFAULT_SETTINGS,
+  customSettings: DEFAULT_SETTINGS,
+};
 
 const PRESETS: Record<Exclude<AccessProfile, 'custom'>, Partial<Settings>> = {
   low_sensory: {
@@ -57,7 +62,7 @@ const PRESETS: Record<Exclude<AccessProfile, 'custom'>, Partial<Settings>> = {
   focus: { simplifiedUi: true, confirmClear: true, confirmSwap: true, reduceMotion: true },
 };
 
-/** The settings that a profile sets; it leaves the others alone. */
+/** The settings that a profile sets; the others are the user's own. */
 export function valuesOfProfile(profile: AccessProfile, custom: Settings): Partial<Settings> {
   return profile === 'custom' ? custom : PRESETS[profile];
 }
