@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import { describeKey } from '@/services/announcements/calculatorWords';
 import {
-  describeCalculation,
+  calcStateOf,
   displayedNumber,
-  isEmptyCalculation,
   NO_NUMBER,
   pressKey,
   type CalculatorKey,
@@ -13,6 +13,7 @@ import { announce } from '@/services/feedback';
 import type { NumberFormat } from '@/services/numbers';
 import { afterDisplay } from '@/services/timing';
 import { useStore } from '@/store';
+import { selectClearLosesSum } from '@/store/slices/calculatorSlice';
 import { useLook } from '@/theme';
 
 import type { KeypadActions, KeyResponse } from './keyResponse';
@@ -21,26 +22,30 @@ import { useConverterActions } from './useConverterActions';
 export type CalculatorAction = CalculatorKey | 'convert';
 
 function enter(key: CalculatorKey, format: NumberFormat): KeyResponse {
-  const { calculation, refusal } = useStore.getState().pressCalculatorKey(key);
-  return { refusal, describe: () => describeCalculation(calculation, format) };
+  const outcome = useStore.getState().pressCalculatorKey(key);
+  const { twoDecimals } = useStore.getState().settings;
+  return {
+    refusal: outcome.refusal,
+    describe: () => describeKey(outcome, { format, twoDecimals }),
+  };
 }
 
 function clear(): KeyResponse {
-  const { settings, calculation, askToConfirm, pressCalculatorKey } = useStore.getState();
+  const { settings, askToConfirm, pressCalculatorKey } = useStore.getState();
   function clearNow(): void {
     pressCalculatorKey('clear');
     afterDisplay(() => announce('cleared'));
   }
   askToConfirm(
     { title: 'Clear calculation?', confirmLabel: 'Clear', onConfirm: clearNow },
-    settings.confirmClear && !isEmptyCalculation(calculation)
+    settings.confirmClear && selectClearLosesSum(useStore.getState())
   );
   return {};
 }
 
 function wouldRefuse(action: CalculatorAction): boolean {
   const { calculation } = useStore.getState();
-  if (action === 'convert') return !calculation.failure && !displayedNumber(calculation);
+  if (action === 'convert') return !calcStateOf(calculation).error && !displayedNumber(calculation);
   return pressKey(calculation, action).refusal !== undefined;
 }
 
@@ -55,7 +60,7 @@ export function useCalculatorActions(): KeypadActions<CalculatorAction> {
       if (action !== 'convert') return enter(action, numberFormat);
 
       const { calculation, receiveAmount } = useStore.getState();
-      if (calculation.failure) return enter('backspace', numberFormat);
+      if (calcStateOf(calculation).error) return enter('backspace', numberFormat);
       const number = displayedNumber(calculation);
       if (!number) return NO_NUMBER;
       receiveAmount(number);

@@ -8,7 +8,7 @@ import { EmptyNote } from '@/components/EmptyNote';
 import { HistoryRow } from '@/components/history/HistoryRow';
 import { TitledScreen } from '@/components/TitledScreen';
 import { useColumnStyle } from '@/hooks/useColumnStyle';
-import { describeCalculation } from '@/services/calculator';
+import { describeCalculation } from '@/services/announcements/calculatorWords';
 import { announce } from '@/services/feedback';
 import type { HistoryEntry } from '@/services/history';
 import { useStore } from '@/store';
@@ -23,7 +23,13 @@ export function HistoryScreen(): ReactElement {
   const recall = useCallback(
     (entry: HistoryEntry) => {
       useStore.getState().recall(entry);
-      announce(describeCalculation(useStore.getState().calculation, numberFormat));
+      const { calculation, settings } = useStore.getState();
+      announce(
+        describeCalculation(calculation, {
+          format: numberFormat,
+          twoDecimals: settings.twoDecimals,
+        })
+      );
       navigation.goBack();
     },
     [navigation, numberFormat]

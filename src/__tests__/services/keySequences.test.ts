@@ -1,9 +1,5 @@
-import {
-  describeCalculation,
-  displayedNumber,
-  EMPTY_CALCULATION,
-  recallValue,
-} from '@/services/calculator';
+import { displayedNumber, EMPTY_CALCULATION, recallValue } from '@/services/calculator';
+import { describeCalculation } from '@/services/announcements/calculatorWords';
 import { withSum, writeHistoryEntry } from '@/services/history';
 import { fromExactText, handOver, localise, toDecimal, writeEntry, ZERO } from '@/services/numbers';
 
@@ -151,7 +147,7 @@ describe('announcements', () => {
     ['5.', '5 point'],
     ['-', 'minus'],
     ['-5', 'minus 5'],
-    ['8+5/', 'divided by, total 13'],
+    ['8+5/', 'divided by, only the last part, 5'],
     ['1/3*', 'times, total about 0.333333333333'],
     ['200+10%', '10 percent is 20'],
     ['12*3=', 'equals 36'],
@@ -160,11 +156,11 @@ describe('announcements', () => {
     ['-1/10000000=', 'equals minus 1 times 10 to the power minus 7'],
     ['5/0=', 'Cannot divide by zero'],
   ])('%s is "%s"', (keys, words) => {
-    expect(describeCalculation(run(keys).calculation, EN_US)).toBe(words);
+    expect(describeCalculation(run(keys).calculation, { format: EN_US })).toBe(words);
   });
 
   test('follow the locale', () => {
-    expect(describeCalculation(run('1234.').calculation, DE_DE)).toBe('1.234 comma');
-    expect(describeCalculation(EMPTY_CALCULATION, DE_DE)).toBe('0');
+    expect(describeCalculation(run('1234.').calculation, { format: DE_DE })).toBe('1.234 comma');
+    expect(describeCalculation(EMPTY_CALCULATION, { format: DE_DE })).toBe('0');
   });
 });

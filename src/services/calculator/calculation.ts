@@ -1,71 +1,68 @@
-import {
-  EMPTY_ENTRY,
-  isBlank,
-  operate,
-  valueOfEntry,
-  valueOfText,
-  withinLimits,
-  type Entry,
-  type EntryKey,
-  type ExactValue,
-  type Operator,
-} from '@/services/numbers';
+// The whole calculator, as pure functions from one calculation to the next.
+import type { ExactValue } from '@/services/numbers';
 
-export type CalculatorKey = EntryKey | Operator | '%' | '=' | 'clear';
-
-export interface Operand {
-  readonly entry: Entry;
-  readonly percent: boolean;
-}
-
-/** A finished number and the operator typed after it. */
-export interface Term extends Operand {
-  readonly operator: Operator;
-  /** The running total up to this number, kept so that no key replays the line. */
-  readonly total: ExactValue;
-}
+import { pressChangeKey, recallInto, type Change } from './changeRules';
+import { sumWithoutRow } from './corrections';
+import { pressSumKey, type KeyReport, type SumOutcome } from './keyRules';
+import { withRecalled } from './operandRules';
+import { countRows } from './rows';
+import { EMPTY_SUM, inProgress, type CalculatorKey, type Sum } from './sum';
 
 export interface Calculation {
-  readonly terms: readonly Term[];
-  readonly current: Operand;
-  /** Set by =. */
-  readonly result: ExactValue | null;
-  /** While this is set, the other fields hold the moment before the failing key. */
-  readonly failure: { readonly message: string; readonly key: CalculatorKey } | null;
+  readonly sum: Sum;
+  /** The row being typed again. The sum stays as it is until the change is accepted. */
+  readonly change: Change | null;
+  /** What "Bring back" gives; empty when there is nothing. */
+  readonly kept: Sum;
 }
 
-export const MAX_NUMBERS = 100;
-
-export function plainOperand(entry: Entry): Operand {
-  return { entry, percent: false };
+export interface KeyOutcome extends KeyReport {
+  readonly calculation: Calculation;
 }
 
-export function inProgress(terms: readonly Term[], current: Operand): Calculation {
-  return { terms, current, result: null, failure: null };
+export const EMPTY_CALCULATION: Calculation = { sum: EMPTY_SUM, change: null, kept: EMPTY_SUM };
+
+function settle(
+  before: Calculation,
+  { sum, replaces, change = null, ...report }: SumOutcome & { change?: Change | null }
+): KeyOutcome {
+  if (report.refusal) return { ...report, calculation: before };
+  const isWorthKeeping = replaces && before.sum.terms.length > 0;
+  const kept = isWorthKeeping ? { ...before.sum, failure: null } : before.kept;
+  return { ...report, calculation: { sum, change, kept } };
 }
 
-export const EMPTY_CALCULATION = inProgress([], plainOperand(EMPTY_ENTRY));
-
-export function isEmptyCalculation({ terms, current }: Calculation): boolean {
-  return terms.length === 0 && isBlank(current.entry);
+function hasRow({ sum }: Calculation, index: number): boolean {
+  return index >= 0 && index < countRows(sum);
 }
 
-export function isAdditive(operator: Operator): boolean {
-  return operator === '+' || operator === '-';
+export function pressKey(calculation: Calculation, key: CalculatorKey): KeyOutcome {
+  const { sum, change } = calculation;
+  return settle(calculation, change ? pressChangeKey(sum, change, key) : pressSumKey(sum, key));
 }
 
-const HUNDRED = valueOfText('100');
-
-/** What an operand stands for: after + or −, a percentage is a share of the running total. */
-export function amountOf({ entry, percent }: Operand, previous: Term | undefined): ExactValue {
-  const value = valueOfEntry(entry);
-  if (!percent) return value;
-  const share = operate(value, '/', HUNDRED);
-  const isShareOfTotal = previous && isAdditive(previous.operator);
-  return withinLimits(isShareOfTotal ? operate(previous.total, '*', share) : share);
+/** Puts a value from the history in place of the number being typed. */
+export function recallValue(calculation: Calculation, value: ExactValue): Calculation {
+  const { sum, change } = calculation;
+  if (change) return { ...calculation, change: recallInto(change, value) };
+  const replaces = sum.result !== null || sum.failure !== null;
+  const { terms, current } = replaces ? EMPTY_SUM : sum;
+  return settle(calculation, { sum: inProgress(terms, withRecalled(current, value)), replaces })
+    .calculation;
 }
 
-export function totalWith(operand: Operand, previous: Term | undefined): ExactValue {
-  const amount = amountOf(operand, previous);
-  return previous ? withinLimits(operate(previous.total, previous.operator, amount)) : amount;
+export function startChange(calculation: Calculation, index: number): Calculation {
+  if (!hasRow(calculation, index)) return calculation;
+  return { ...calculation, change: { index, operator: null, operand: null } };
+}
+
+/** Refused where what is left would have no answer. */
+export function removeRow(calculation: Calculation, index: number): KeyOutcome {
+  if (!hasRow(calculation, index)) return { calculation };
+  return settle(calculation, sumWithoutRow(calculation.sum, index));
+}
+
+/** "Bring back": an exchange, so that doing it again undoes it. */
+export function exchangeSums({ sum, kept }: Calculation): Calculation {
+  return { sum: kept, change: null, kept: sum };
 }

@@ -1,7 +1,7 @@
 import { oncePer } from '@/services/cache';
 import { isBlank, MINUS, withRoundingMark, writeEntry, type Operator } from '@/services/numbers';
 
-import { isAdditive, type Calculation, type Operand, type Term } from './calculation';
+import { closesTotal, isAdditive, type Operand, type WrittenSum, type WrittenTerm } from './sum';
 
 export const OPERATOR_SYMBOLS: Record<Operator, string> = {
   '+': '+',
@@ -15,19 +15,21 @@ export const writeOperand = oncePer(({ entry, percent }: Operand): string => {
   return withRoundingMark(writeEntry(entry)) + (percent ? '%' : '');
 });
 
-const writeTerms = oncePer((terms: readonly Term[]): string => {
+const writeTerms = oncePer((terms: readonly WrittenTerm[]): string => {
   let line = '';
-  let followsAddition = false;
-  for (const term of terms) {
+  let hasOpenAddition = false;
+  terms.forEach((term, index) => {
     line += writeOperand(term);
-    if (followsAddition && !isAdditive(term.operator)) line = `(${line})`;
+    if (closesTotal(term, terms[index - 1])) {
+      if (hasOpenAddition && !isAdditive(term.operator)) line = `(${line})`;
+      hasOpenAddition = isAdditive(term.operator);
+    }
     line += ` ${OPERATOR_SYMBOLS[term.operator]} `;
-    followsAddition = isAdditive(term.operator);
-  }
+  });
   return line;
 });
 
 /** The locale-free line without its =, bracketed so that it reads true by the school order. */
-export function writeExpression({ terms, current }: Calculation): string {
+export function writeExpression({ terms, current }: WrittenSum): string {
   return (writeTerms(terms) + writeOperand(current)).trimEnd();
 }

@@ -1,5 +1,9 @@
-export * from './announcement';
 export * from './calcState';
 export * from './calculation';
+export type { Change } from './changeRules';
 export * from './expressionLine';
-export * from './keyRules';
+export { pressSumKey, type FinishedSum } from './keyRules';
+export { NO_NUMBER } from './operandRules';
+export { countRows, rowsOf, type Row, type TotalledRow } from './rows';
+export * from './sum';
+export { workOutSum } from './totals';

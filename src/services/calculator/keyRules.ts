@@ -1,174 +1,164 @@
+// What each key does to a sum.
 import {
-  ArithmeticError,
+  attempt,
   carried,
-  editEntry,
-  EMPTY_ENTRY,
   hasNumber,
   isBlank,
   LONE_SIGN,
   typed,
-  withoutTrailingPoint,
-  type EntryKey,
+  type Digit,
   type ExactValue,
   type Operator,
   type Refusal,
 } from '@/services/numbers';
 
+import { OPERATOR_SYMBOLS, writeExpression } from './expressionLine';
 import {
-  amountOf,
-  EMPTY_CALCULATION,
+  deleteFrom,
+  finishNumber,
+  isDeletingKey,
+  withDigit,
+  withPercent,
+  type DeletingKey,
+} from './operandRules';
+import {
+  BLANK_OPERAND,
+  EMPTY_SUM,
   inProgress,
   isAdditive,
   MAX_NUMBERS,
+  operandOf,
   plainOperand,
-  totalWith,
-  type Calculation,
   type CalculatorKey,
-  type Operand,
+  type Sum,
   type Term,
-} from './calculation';
-import { writeExpression } from './expressionLine';
+  type WrittenTerm,
+} from './sum';
+import { totalWith, workOutSum, workOutTerm } from './totals';
 
 export interface FinishedSum {
   readonly expression: string;
   readonly value: ExactValue;
 }
 
-export interface KeyOutcome extends Partial<Refusal> {
-  readonly calculation: Calculation;
+/** What a key did that cannot be read from the state it left. */
+export interface KeyReport extends Partial<Refusal> {
   /** Set when the key completed a sum that belongs in the history. */
   readonly finished?: FinishedSum;
+  /** What a backspace took from the line, as it was written there; empty if there was nothing. */
+  readonly deleted?: string;
+  readonly event?: 'cleared' | 'errorTakenBack' | 'changed' | 'changeCancelled';
 }
 
-export const NO_NUMBER: Refusal = { refusal: 'Type a number first' };
-const SECOND_PERCENT: Refusal = { refusal: 'Already a percentage' };
-
-function editing(terms: readonly Term[], current: Operand): KeyOutcome {
-  return { calculation: inProgress(terms, current) };
+export interface SumOutcome extends KeyReport {
+  readonly sum: Sum;
+  /** The key put another sum in the place of the one it was given. */
+  readonly replaces?: boolean;
 }
 
-function carryResult(calculation: Calculation): Calculation {
-  const { result } = calculation;
-  return result ? inProgress([], plainOperand(carried(result))) : calculation;
+const LINE_FULL: Refusal = { refusal: `${MAX_NUMBERS} numbers is the limit. Press = first` };
+
+function carryResult(sum: Sum): Sum {
+  return sum.result ? inProgress([], plainOperand(carried(sum.result))) : sum;
 }
 
-function finishNumber({ entry, percent }: Operand): Operand {
-  return { entry: withoutTrailingPoint(entry), percent };
-}
-
-function reopenLastTerm(terms: readonly Term[]): Calculation {
+function reopenLastTerm(terms: readonly Term[]): Sum {
   const last = terms.at(-1);
-  if (!last) return EMPTY_CALCULATION;
-  return inProgress(terms.slice(0, -1), { entry: last.entry, percent: last.percent });
+  return last ? inProgress(terms.slice(0, -1), operandOf(last)) : EMPTY_SUM;
 }
 
-function editNumber(calculation: Calculation, key: EntryKey): KeyOutcome {
-  const { terms, current } = calculation.result ? EMPTY_CALCULATION : calculation;
-  const edited = editEntry(current.percent ? EMPTY_ENTRY : current.entry, key);
-  return 'refusal' in edited ? { calculation, ...edited } : editing(terms, plainOperand(edited));
+function withTerm(terms: readonly Term[], term: WrittenTerm): Sum {
+  return inProgress([...terms, workOutTerm(term, terms.at(-1))], BLANK_OPERAND);
 }
 
-function takeBack(calculation: Calculation): KeyOutcome {
-  const { terms, current, result } = calculation;
-  if (result) return editing(terms, current);
-  if (current.percent) return editing(terms, plainOperand(current.entry));
-  if (isBlank(current.entry)) return { calculation: reopenLastTerm(terms) };
-  return editNumber(calculation, 'backspace');
+function typeDigit(sum: Sum, key: Digit | 'point'): SumOutcome {
+  const { terms, current } = sum.result ? EMPTY_SUM : sum;
+  const edited = withDigit(current, key);
+  if ('refusal' in edited) return { sum, ...edited };
+  return { sum: inProgress(terms, edited), replaces: sum.result !== null };
 }
 
-function applyPercent(calculation: Calculation): KeyOutcome {
-  const { terms, current } = carryResult(calculation);
-  if (!hasNumber(current.entry)) return { calculation, ...NO_NUMBER };
-  if (current.percent) return { calculation, ...SECOND_PERCENT };
-
-  const percentage = finishNumber({ entry: current.entry, percent: true });
-  // The display is about to show this amount, so one that is out of range must fail here.
-  amountOf(percentage, terms.at(-1));
-  return editing(terms, percentage);
+function takeBack({ terms, current, result }: Sum, key: DeletingKey): SumOutcome {
+  if (result) return { sum: inProgress(terms, current), deleted: '=' };
+  const last = terms.at(-1);
+  if (last && isBlank(current.entry)) {
+    return { sum: reopenLastTerm(terms), deleted: OPERATOR_SYMBOLS[last.operator] };
+  }
+  const { left, deleted } = deleteFrom(current, key);
+  return { sum: inProgress(terms, left), deleted };
 }
 
-function evaluate(calculation: Calculation): KeyOutcome {
-  if (calculation.result) return { calculation };
-  const { terms, current } = hasNumber(calculation.current.entry)
-    ? calculation
-    : reopenLastTerm(calculation.terms);
-  if (!hasNumber(current.entry)) return { calculation: EMPTY_CALCULATION };
+function applyPercent(sum: Sum): SumOutcome {
+  const { terms, current } = carryResult(sum);
+  const percentage = withPercent(current);
+  if ('refusal' in percentage) return { sum, ...percentage };
+  return { sum: workOutSum({ terms, current: percentage }, terms) };
+}
+
+/** The = key. Throws where the sum has no answer. */
+export function evaluate(sum: Sum): SumOutcome {
+  if (sum.result) return { sum };
+  const { terms, current } = hasNumber(sum.current.entry) ? sum : reopenLastTerm(sum.terms);
+  if (!hasNumber(current.entry)) return { sum: EMPTY_SUM };
 
   const last = finishNumber(current);
   const result = totalWith(last, terms.at(-1));
   const evaluated = { ...inProgress(terms, last), result };
-  if (terms.length === 0 && !last.percent) return { calculation: evaluated };
-  return {
-    calculation: evaluated,
-    finished: { expression: writeExpression(evaluated), value: result },
-  };
+  if (terms.length === 0 && !last.percent) return { sum: evaluated };
+  return { sum: evaluated, finished: { expression: writeExpression(evaluated), value: result } };
 }
 
-function applyOperator(calculation: Calculation, operator: Operator): KeyOutcome {
-  const { terms, current } = carryResult(calculation);
+function applyOperator(sum: Sum, operator: Operator): SumOutcome {
+  const { terms, current } = carryResult(sum);
   const previous = terms.at(-1);
-  const blank = plainOperand(EMPTY_ENTRY);
 
   if (!hasNumber(current.entry)) {
-    const startsNumber = !previous || !isAdditive(previous.operator);
-    if (operator === '-' && startsNumber) return editing(terms, plainOperand(LONE_SIGN));
-    if (previous) return editing([...terms.slice(0, -1), { ...previous, operator }], blank);
-    return applyOperator(inProgress([], plainOperand(typed('0'))), operator);
+    const isSign = operator === '-' && !(previous && isAdditive(previous.operator));
+    if (isSign) return { sum: inProgress(terms, plainOperand(LONE_SIGN)) };
+    const term = previous ?? plainOperand(typed('0'));
+    return { sum: withTerm(terms.slice(0, -1), { ...term, operator }) };
   }
 
-  if (terms.length + 1 >= MAX_NUMBERS) {
-    const evaluated = evaluate(calculation);
-    return { ...evaluated, ...applyOperator(evaluated.calculation, operator) };
+  if (terms.length + 1 < MAX_NUMBERS) {
+    return { sum: withTerm(terms, { ...finishNumber(current), operator }) };
   }
-
-  const operand = finishNumber(current);
-  return editing([...terms, { ...operand, operator, total: totalWith(operand, previous) }], blank);
+  // Carrying on with × or ÷ would silently take the total in place of the last product.
+  if (!isAdditive(operator)) return { sum, ...LINE_FULL };
+  const evaluated = evaluate(sum);
+  return { ...evaluated, ...applyOperator(evaluated.sum, operator) };
 }
 
-function applyKey(calculation: Calculation, key: CalculatorKey): KeyOutcome {
+function applyKey(sum: Sum, key: CalculatorKey): SumOutcome {
   switch (key) {
     case '+':
     case '-':
     case '*':
     case '/':
-      return applyOperator(calculation, key);
+      return applyOperator(sum, key);
     case '%':
-      return applyPercent(calculation);
+      return applyPercent(sum);
     case '=':
-      return evaluate(calculation);
+      return evaluate(sum);
     case 'clear':
-      return { calculation: EMPTY_CALCULATION };
+      return { sum: EMPTY_SUM, replaces: true, event: 'cleared' };
     case 'backspace':
-      return takeBack(calculation);
     case 'clearEntry':
-      return calculation.result ? takeBack(calculation) : editNumber(calculation, key);
+      return takeBack(sum, key);
     default:
-      return editNumber(calculation, key);
+      return typeDigit(sum, key);
   }
 }
 
-/** The whole calculator: a pure function from a calculation and a key to the next calculation. */
-export function pressKey(calculation: Calculation, key: CalculatorKey): KeyOutcome {
-  if (calculation.failure) {
-    const goesBack = key === 'backspace' || key === 'clearEntry' || key === calculation.failure.key;
-    // Never a refusal: at the least, the key has cleared the error.
-    return {
-      calculation: goesBack
-        ? { ...calculation, failure: null }
-        : applyKey(EMPTY_CALCULATION, key).calculation,
-    };
+export function pressSumKey(sum: Sum, key: CalculatorKey): SumOutcome {
+  if (!sum.failure) {
+    return attempt(
+      () => applyKey(sum, key),
+      (message) => ({ sum: { ...sum, failure: { message, key } } })
+    );
   }
-
-  try {
-    return applyKey(calculation, key);
-  } catch (error) {
-    if (!(error instanceof ArithmeticError)) throw error;
-    return { calculation: { ...calculation, failure: { message: error.message, key } } };
+  if (isDeletingKey(key) || key === sum.failure.key) {
+    return { sum: { ...sum, failure: null }, event: 'errorTakenBack' };
   }
-}
-
-/** Puts a value from the history in place of the number being typed. */
-export function recallValue(calculation: Calculation, value: ExactValue): Calculation {
-  const terms = calculation.result || calculation.failure ? [] : calculation.terms;
-  return inProgress(terms, plainOperand(carried(value)));
+  // Never a refusal: at the least, the key has cleared the error.
+  return { ...applyKey(EMPTY_SUM, key), refusal: undefined, replaces: true };
 }

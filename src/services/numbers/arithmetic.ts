@@ -6,7 +6,20 @@ export const OPERATORS = ['+', '-', '*', '/'] as const;
 export type Operator = (typeof OPERATORS)[number];
 
 /** A sum with no answer that can be shown. Its message is written for the user. */
-export class ArithmeticError extends Error {}
+class ArithmeticError extends Error {}
+
+/** Runs arithmetic, and gives `onFailure` the message if it has no answer. */
+export function attempt<Result>(
+  work: () => Result,
+  onFailure: (message: string) => Result
+): Result {
+  try {
+    return work();
+  } catch (error) {
+    if (!(error instanceof ArithmeticError)) throw error;
+    return onFailure(error.message);
+  }
+}
 
 const TOO_LARGE = 'Number too large';
 const TOO_SMALL = 'Number too small';

@@ -1,4 +1,13 @@
-import { standInFor, toDecimal, valueOfText, ZERO, type ExactValue } from './exactValue';
+import { rangeProblem } from './arithmetic';
+import {
+  Decimal20,
+  divideOut,
+  standInFor,
+  toDecimal,
+  valueOfText,
+  ZERO,
+  type ExactValue,
+} from './exactValue';
 import { withTrueMinus, writeValue, type WrittenNumber } from './written';
 
 export const DIGITS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9'] as const;
@@ -48,10 +57,29 @@ export function hasNumber(entry: Entry): boolean {
   return entry.kind === 'carried' || /\d/.test(entry.text);
 }
 
+export function isLoneSign(entry: Entry): boolean {
+  return entry.kind === 'typed' && entry.text === '-';
+}
+
+export function isNegative(entry: Entry): boolean {
+  return entry.kind === 'typed' ? entry.text.startsWith('-') : entry.value.fraction.s < 0n;
+}
+
+export function negated(entry: Entry): Entry {
+  if (entry.kind === 'typed')
+    return typed(isNegative(entry) ? entry.text.slice(1) : `-${entry.text}`);
+  return carried({ ...entry.value, fraction: entry.value.fraction.neg() });
+}
+
+/** A carried value goes whole. */
+export function withoutLastCharacter(entry: Entry): Entry {
+  return entry.kind === 'typed' ? typed(entry.text.slice(0, -1)) : EMPTY_ENTRY;
+}
+
 export function editEntry(entry: Entry, key: EntryKey): Entry | Refusal {
   const text = entry.kind === 'typed' ? entry.text : '';
   if (key === 'clearEntry') return EMPTY_ENTRY;
-  if (key === 'backspace') return typed(text.slice(0, -1));
+  if (key === 'backspace') return withoutLastCharacter(entry);
   if (key === 'point' && text.includes('.')) return SECOND_POINT;
 
   const digitCount = countDigits(text);
@@ -75,13 +103,22 @@ export function writeEntry(entry: Entry): WrittenNumber {
   return entry.typedAs ? writeEntry(typed(entry.typedAs)) : writeValue(entry.value);
 }
 
+const Decimal20Down = Decimal20.clone({ rounding: Decimal20.ROUND_DOWN });
+
+function atTwentyDigits(value: ExactValue): ExactValue {
+  const nearest = standInFor(value, toDecimal(value));
+  // Just under 1e100, the nearest is out of range and could not be read back from storage.
+  return rangeProblem(nearest.fraction)
+    ? standInFor(value, divideOut(value.fraction, Decimal20Down))
+    : nearest;
+}
+
 /** The entry as another screen receives it: whole, at 20 digits, and looking the same. */
 export function handOver(entry: Entry): Entry {
   const finished = withoutTrailingPoint(entry);
-  const value = valueOfEntry(finished);
   return {
     kind: 'carried',
-    value: standInFor(value, toDecimal(value)),
+    value: atTwentyDigits(valueOfEntry(finished)),
     typedAs: finished.kind === 'typed' ? finished.text : finished.typedAs,
   };
 }

@@ -1,6 +1,8 @@
+import type { Decimal } from 'decimal.js';
+
 import { oncePer } from '@/services/cache';
 
-import { standInFor, toDecimal, type ExactValue } from './exactValue';
+import { Decimal20, standInFor, toDecimal, type ExactValue } from './exactValue';
 
 export const MINUS = '−';
 export const ABOUT = '≈';
@@ -19,15 +21,38 @@ export function withTrueMinus(text: string): string {
   return text.replace(/-/g, MINUS);
 }
 
-export const writeValue = oncePer((value: ExactValue): WrittenNumber => {
-  const decimal = toDecimal(value);
-  const shown = decimal.toSignificantDigits(SHOWN_DIGITS);
+function differsFrom(value: ExactValue, shown: Decimal): boolean {
+  // The first test is far cheaper, and settles nearly every rounded value.
+  return !shown.eq(toDecimal(value)) || standInFor(value, shown).approximate;
+}
+
+function writeDigits(value: ExactValue, digits: number): WrittenNumber {
+  const shown = toDecimal(value).toSignificantDigits(digits);
   const isScientific = shown.e >= SCIENTIFIC_FROM_EXPONENT || shown.e < SCIENTIFIC_BELOW_EXPONENT;
   return {
     text: withTrueMinus(isScientific ? shown.toExponential().replace('+', '') : shown.toFixed()),
-    rounded: !shown.eq(decimal) || standInFor(value, shown).approximate,
+    rounded: differsFrom(value, shown),
   };
-});
+}
+
+export const writeValue = oncePer((value: ExactValue) => writeDigits(value, SHOWN_DIGITS));
+
+/** At all 20 digits. */
+export function writeInFull(value: ExactValue): WrittenNumber {
+  return writeDigits(value, Decimal20.precision);
+}
+
+/** Decimal text such as `-19.50`; null where two decimals would hide the value or not fit. */
+export function withTwoDecimals(value: ExactValue): string | null {
+  const decimal = toDecimal(value);
+  return decimal.e >= -2 && decimal.e < SHOWN_DIGITS - 2 ? decimal.toFixed(2) : null;
+}
+
+export function writeTwoDecimals(value: ExactValue): WrittenNumber {
+  const text = withTwoDecimals(value);
+  if (text === null) return writeValue(value);
+  return { text: withTrueMinus(text), rounded: differsFrom(value, new Decimal20(text)) };
+}
 
 export function withRoundingMark({ text, rounded }: WrittenNumber): string {
   return rounded ? ABOUT + text : text;

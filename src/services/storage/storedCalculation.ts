@@ -1,30 +1,37 @@
 import { z } from 'zod/v3';
 
+import { oncePer } from '@/services/cache';
 import {
-  amountOf,
-  EMPTY_CALCULATION,
-  inProgress,
+  countRows,
+  EMPTY_SUM,
+  isAdditive,
+  isEmptySum,
   MAX_NUMBERS,
-  pressKey,
-  totalWith,
+  pressSumKey,
+  workOutSum,
   type Calculation,
+  type Change,
   type Operand,
+  type Sum,
   type Term,
+  type WrittenTerm,
 } from '@/services/calculator';
-import { hasNumber, OPERATORS } from '@/services/numbers';
+import { attempt, hasNumber, OPERATORS } from '@/services/numbers';
 
 import { encodeEntry, entrySchema } from './storedEntry';
 import type { StoredItem } from './storedItem';
 
-const operandSchema = z.object({ entry: entrySchema, percent: z.boolean() });
+const operatorSchema = z.enum(OPERATORS);
+const operandFields = z.object({ entry: entrySchema, percent: z.boolean() });
+const operandSchema = operandFields.refine(({ entry, percent }) => !percent || hasNumber(entry));
 
-const schema = z.object({
-  terms: z
-    .array(
-      operandSchema.extend({ operator: z.enum(OPERATORS) }).refine(({ entry }) => hasNumber(entry))
-    )
-    .max(MAX_NUMBERS - 1),
-  current: operandSchema.refine(({ entry, percent }) => !percent || hasNumber(entry)),
+const termSchema = operandFields
+  .extend({ operator: operatorSchema, bracketed: z.boolean().optional() })
+  .refine(({ entry }) => hasNumber(entry));
+
+const sumSchema = z.object({
+  terms: z.array(termSchema).max(MAX_NUMBERS - 1),
+  current: operandSchema,
   evaluated: z.boolean().catch(false),
   failedKey: z
     .enum([...OPERATORS, '%', '='])
@@ -32,37 +39,82 @@ const schema = z.object({
     .catch(null),
 });
 
-// Totals are worked out again, so that a damaged file cannot disagree with its own line.
-function replay({ terms, current, evaluated, failedKey }: z.infer<typeof schema>): Calculation {
-  const totalled: Term[] = [];
-  for (const term of terms) totalled.push({ ...term, total: totalWith(term, totalled.at(-1)) });
-  amountOf(current, totalled.at(-1)); // Throws on a percentage that the display could not show.
+const changeSchema = z.object({
+  index: z.number().int().nonnegative(),
+  operator: operatorSchema.nullable(),
+  operand: operandSchema.nullable(),
+});
 
-  const typedSoFar = inProgress(totalled, current);
-  const settled = evaluated ? pressKey(typedSoFar, '=').calculation : typedSoFar;
-  const failed = failedKey && pressKey(settled, failedKey).calculation;
+// Beside the sum's own fields. Each is read by itself, so that damage to one spares the others.
+const extrasSchema = z.object({ change: z.unknown(), kept: z.unknown() }).catch({});
+
+/** Version 1 ran from left to right, so every × or ÷ took the total. A percentage still does. */
+function withVersionOneBrackets(term: WrittenTerm): WrittenTerm {
+  return { ...term, bracketed: !term.percent && !isAdditive(term.operator) };
+}
+
+// Totals are worked out again, so that a damaged file cannot disagree with its own line.
+function replay({ evaluated, failedKey, ...written }: z.infer<typeof sumSchema>): Sum {
+  const typedSoFar = workOutSum(written);
+  const settled = evaluated ? pressSumKey(typedSoFar, '=').sum : typedSoFar;
+  const failed = failedKey && pressSumKey(settled, failedKey).sum;
   return failed?.failure ? failed : settled;
+}
+
+/** A sum with a term left out would be a wrong sum, so a damaged one goes whole. */
+function decodeSum(data: unknown, storedVersion: number): Sum {
+  const stored = sumSchema.safeParse(data).data;
+  if (!stored) return EMPTY_SUM;
+  const terms = storedVersion === 1 ? stored.terms.map(withVersionOneBrackets) : stored.terms;
+  return attempt(
+    () => replay({ ...stored, terms }),
+    () => EMPTY_SUM
+  );
+}
+
+function decodeChange(data: unknown, sum: Sum): Change | null {
+  const change = changeSchema.safeParse(data).data;
+  if (!change || change.index >= countRows(sum)) return null;
+  return change.index === 0 && change.operator ? null : change;
 }
 
 function encodeOperand({ entry, percent }: Operand): z.input<typeof operandSchema> {
   return { entry: encodeEntry(entry), percent };
 }
 
+// Saving follows every key, so nothing that the key left alone is encoded again.
+const encodeTerm = oncePer((term: Term): z.input<typeof termSchema> => ({
+  ...encodeOperand(term),
+  operator: term.operator,
+  bracketed: term.bracketed || undefined,
+}));
+
+const encodeTerms = oncePer((terms: readonly Term[]) => terms.map(encodeTerm));
+
+const encodeSum = oncePer(({ terms, current, result, failure }: Sum) => ({
+  terms: encodeTerms(terms),
+  current: encodeOperand(current),
+  evaluated: result !== null,
+  failedKey: failure?.key ?? null,
+}));
+
+function encodeChange(change: Change): z.input<typeof changeSchema> {
+  return { ...change, operand: change.operand && encodeOperand(change.operand) };
+}
+
 export const storedCalculation: StoredItem<{ calculation: Calculation }> = {
   key: 'calculation',
-  version: 1,
-  decode: (data) => {
-    try {
-      return { calculation: replay(schema.parse(data)) };
-    } catch {
-      // A sum with a term left out would be a wrong sum, so a damaged one goes whole.
-      return { calculation: EMPTY_CALCULATION };
-    }
+  version: 2,
+  decode: (data, storedVersion) => {
+    const { change, kept } = extrasSchema.parse(data);
+    const sum = decodeSum(data, storedVersion);
+    return {
+      calculation: { sum, change: decodeChange(change, sum), kept: decodeSum(kept, storedVersion) },
+    };
   },
-  encode: ({ calculation: { terms, current, result, failure } }) => ({
-    terms: terms.map((term) => ({ ...encodeOperand(term), operator: term.operator })),
-    current: encodeOperand(current),
-    evaluated: result !== null,
-    failedKey: failure?.key ?? null,
+  encode: ({ calculation: { sum, change, kept } }) => ({
+    ...encodeSum(sum),
+    change: change ? encodeChange(change) : undefined,
+    kept: isEmptySum(kept) ? undefined : encodeSum(kept),
   }),
 };
