@@ -1,1 +1,13 @@
-module.exports = { presets: ['babel-preset-expo'] };
+const PHONES = {
+  presets: ['babel-preset-expo'],
+  // Metro understands import(); Jest needs it turned into require.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};
+
+// Only phones need each worklet a second time, as text. The preset cannot pass this option on.
+const WEB = {
+  presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+  plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+};
+
+module.exports = (api) => (api.caller((caller) => caller?.platform === 'web') ? WEB : PHONES);

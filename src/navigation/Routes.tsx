@@ -4,17 +4,16 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 
-import { CurrencyPickerScreen } from '@/screens/CurrencyPickerScreen';
-import { HistoryScreen } from '@/screens/HistoryScreen';
-import { ProfilesScreen } from '@/screens/ProfilesScreen';
-import { SumScreen } from '@/screens/SumScreen';
+import { logFailure } from '@/services/log';
 import { selectReducesMotion, useStore } from '@/store';
 import { useLook } from '@/theme';
 import type { StackRoutes } from '@/types/routes';
 
+import { LaterScreen, loadLaterScreens } from './LaterScreen';
 import { Tabs } from './Tabs';
+import { useBrowserBack } from './useBrowserBack';
 
 const StackNav = createNativeStackNavigator<StackRoutes>();
 
@@ -38,6 +37,10 @@ export function Routes(): ReactElement {
     [theme]
   );
 
+  useBrowserBack(navigation);
+  // At once, so that no screen waits for the network, and a new build cannot take the file away.
+  useEffect(() => void loadLaterScreens().catch(logFailure), []);
+
   function noteScreen(): void {
     const route = navigation.getCurrentRoute();
     if (route) useStore.getState().setScreen(route.name);
@@ -52,10 +55,10 @@ export function Routes(): ReactElement {
     >
       <StackNav.Navigator screenOptions={{ headerShown: false, animation }}>
         <StackNav.Screen name="Tabs" component={Tabs} />
-        <StackNav.Screen name="History" getComponent={() => HistoryScreen} />
-        <StackNav.Screen name="Sum" getComponent={() => SumScreen} />
-        <StackNav.Screen name="Profiles" getComponent={() => ProfilesScreen} />
-        <StackNav.Screen name="CurrencyPicker" getComponent={() => CurrencyPickerScreen} />
+        <StackNav.Screen name="History" component={LaterScreen} />
+        <StackNav.Screen name="Sum" component={LaterScreen} />
+        <StackNav.Screen name="Profiles" component={LaterScreen} />
+        <StackNav.Screen name="CurrencyPicker" component={LaterScreen} />
       </StackNav.Navigator>
     </NavigationContainer>
   );

@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { CalculatorScreen } from '@/screens/CalculatorScreen';
 import type { TabRoutes } from '@/types/routes';
 
+import { LaterScreen } from './LaterScreen';
 import { withScreenLook } from './ScreenLook';
-import { TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
 
 const TabNav = createBottomTabNavigator<TabRoutes>();
@@ -16,9 +17,9 @@ export function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <TabNav.Screen name="Calculator" getComponent={TAB_SCREENS.Calculator} />
-      <TabNav.Screen name="Converter" getComponent={TAB_SCREENS.Converter} />
-      <TabNav.Screen name="Settings" getComponent={TAB_SCREENS.Settings} />
+      <TabNav.Screen name="Calculator" component={CalculatorScreen} />
+      <TabNav.Screen name="Converter" component={LaterScreen} />
+      <TabNav.Screen name="Settings" component={LaterScreen} />
     </TabNav.Navigator>
   );
 }
