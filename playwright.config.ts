@@ -15,6 +15,8 @@ export default defineConfig({
     launchOptions,
     locale: 'en-US',
     viewport: { width: 390, height: 844 },
+    // A worker's requests would escape a test's routes; install.spec.ts allows it.
+    serviceWorkers: 'block',
     actionTimeout: 10_000,
   },
   webServer: { command: `sirv dist --host 127.0.0.1 --port ${PORT} --quiet`, port: PORT },

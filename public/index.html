@@ -1,8 +1,11 @@
 <!doctype html>
-<html lang="en">
+<html lang="en" dir="ltr">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="theme-color" content="#000000" />
+    <link rel="manifest" href="manifest.json" />
+    <link rel="apple-touch-icon" href="icons/apple-touch.png" />
     <title>%WEB_TITLE%</title>
     <style>
       /* Black until the theme is known, as on a phone's splash screen: a white flash hurts. */

@@ -1,4 +1,4 @@
-// Draws the icon and the splash mark, and synthesises the key click.
+// Draws the icons and the splash mark, and synthesises the key click.
 import { writeFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
@@ -32,15 +32,21 @@ const KEYS = `
   </g>`;
 
 const PICTURES = [
-  { path: 'assets/icon.png', background: '#000', reach: 64 },
+  { path: 'assets/icon.png', size: 1024, background: '#000', reach: 64 },
   // Android masks an adaptive icon to a circle two thirds as wide as the picture.
-  { path: 'assets/mark.png', background: 'none', reach: 104 },
+  { path: 'assets/mark.png', size: 1024, background: 'none', reach: 104 },
+  { path: 'public/icons/192.png', size: 192, background: '#000', reach: 64 },
+  { path: 'public/icons/512.png', size: 512, background: '#000', reach: 64 },
+  { path: 'public/icons/apple-touch.png', size: 180, background: '#000', reach: 64 },
+  // A browser may mask this one to a circle four fifths as wide.
+  { path: 'public/icons/maskable.png', size: 512, background: '#000', reach: 84 },
 ];
 
 async function drawPictures(): Promise<void> {
   const browser = await chromium.launch(launchOptions);
-  const page = await browser.newPage({ viewport: { width: 1024, height: 1024 } });
-  for (const { path, background, reach } of PICTURES) {
+  const page = await browser.newPage();
+  for (const { path, size, background, reach } of PICTURES) {
+    await page.setViewportSize({ width: size, height: size });
     const viewBox = [-reach, -reach, 2 * reach, 2 * reach].join(' ');
     await page.setContent(
       `<body style="margin:0;background:${background}"><svg viewBox="${viewBox}">${KEYS}</svg>`

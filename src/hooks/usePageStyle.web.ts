@@ -2,7 +2,7 @@ import { useLayoutEffect } from 'react';
 
 import { useLook } from '@/theme';
 
-/** Gives public/index.html the colours of the page, its scroll bars and the focus ring. */
+/** Gives public/index.html the colours of the page, the browser's bars and the focus ring. */
 export function usePageStyle(): void {
   const { background, foreground, edge } = useLook().theme;
   useLayoutEffect(() => {
@@ -10,5 +10,6 @@ export function usePageStyle(): void {
     style.background = background;
     style.scrollbarColor = `${edge} ${background}`;
     style.setProperty('--focus-ring', foreground);
+    document.querySelector('meta[name="theme-color"]')?.setAttribute('content', background);
   }, [background, foreground, edge]);
 }
