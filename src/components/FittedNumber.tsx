@@ -1,38 +1,39 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { fitText, NUMBER_LINE_HEIGHT } from '@/services/layout';
-import { ABOUT, localise, type WrittenNumber } from '@/services/numbers';
+import { fitText, LINE_HEIGHT } from '@/services/layout';
+import { localise, type WrittenNumber } from '@/services/numbers';
 import { useLook } from '@/theme';
 
-import { NumberRow } from './NumberRow';
-import { NumberText } from './NumberText';
+import { NumberRow, type NumberRowProps } from './NumberRow';
 
-interface FittedNumberProps extends WrittenNumber {
+interface FittedNumberProps
+  extends WrittenNumber, Pick<NumberRowProps, 'label' | 'testID' | 'markTestID'> {
   width: number;
+  /** The most that it may take. Without it, it grows by as many lines as it needs. */
+  height?: number;
   baseSize: number;
-  testID: string;
-  markTestID?: string;
 }
 
-/** A number, or the message in its place, always whole. */
+/** A locale-free number, or the message in its place, always whole. */
 export function FittedNumber(props: FittedNumberProps): ReactElement {
-  const { text, rounded, width, baseSize, testID, markTestID } = props;
+  const { text, width, height = Infinity, baseSize, ...row } = props;
   const { numberFormat, fittedScale } = useLook();
-  const fullSize = baseSize * fittedScale;
-  const { fontSize, lines } = fitText(localise(text, numberFormat), {
+  const fontSize = baseSize * fittedScale;
+  const fit = fitText(localise(text, numberFormat), {
     width,
-    fontSize: fullSize,
+    height,
+    fontSize,
     groupMark: numberFormat.groupMark,
-    rounded,
+    rounded: row.rounded,
   });
   // A number that shrinks keeps its height, so that nothing around it moves.
-  const height = Math.max(fullSize, lines.length * fontSize) * NUMBER_LINE_HEIGHT;
-  const type = { fontSize, lineHeight: height / lines.length };
-
+  const minHeight = Math.min(fontSize * LINE_HEIGHT, height);
   return (
-    <NumberRow height={height}>
-      {rounded && <NumberText {...type} testID={markTestID} lines={[ABOUT]} />}
-      <NumberText {...type} testID={testID} lines={lines} align="right" />
-    </NumberRow>
+    <View style={[styles.box, { minHeight }]}>
+      <NumberRow {...row} fit={fit} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ box: { justifyContent: 'center' } });

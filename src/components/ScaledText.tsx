@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 // eslint-disable-next-line no-restricted-imports -- the one place that applies the font scale
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { SYSTEM_SCALE_CAP, typeface, typeSize, useLook } from '@/theme';
 
@@ -11,23 +11,47 @@ interface ScaledTextProps extends TextProps {
   color?: string;
 }
 
+/** A part of a `ScaledText`, from which it takes whatever its own style leaves unsaid. */
+export const TextSpan = Text;
+
+const HAIR_SPACE = '\u200a';
+
+/**
+ * Android 15 wraps text by its ink, but React Native measures advances, so a last 2, k or f that
+ * overhangs falls onto a line that is never shown. A space is measured, and has no ink.
+ */
+function spareWidth(): string | null {
+  return Platform.OS === 'android' && Platform.Version >= 35 ? HAIR_SPACE : null;
+}
+
 export function ScaledText({
   size = 'body',
   weight = 'plain',
   color,
   style,
+  children,
   ...props
 }: ScaledTextProps): ReactElement {
   const { theme, fontScale } = useLook();
   const isFitted = typeof size === 'number';
   const fontSize = isFitted ? size : typeSize[size] * fontScale;
+  const spare = spareWidth();
   return (
     <Text
       {...props}
       allowFontScaling={!isFitted}
       maxFontSizeMultiplier={SYSTEM_SCALE_CAP.flowing}
       style={[weights[weight], { fontSize, color: color ?? theme.foreground }, style]}
-    />
+    >
+      {spare ? (
+        <>
+          {children}
+          {spare}
+        </>
+      ) : (
+        children
+      )}
+    </Text>
   );
 }
 

@@ -1,7 +1,7 @@
 import { FONT_SCALE_RANGE } from '@/services/settings';
 import type { Size } from '@/types/geometry';
 
-import { fitText, NUMBER_LINE_HEIGHT } from './textFit';
+import { fitText, heightOf } from './textFit';
 
 export const SMALLEST_DISPLAY_SIZE = 48;
 const LARGER_BASES = [112, 96, 80, 72, 64, 60, 56, 52];
@@ -18,7 +18,7 @@ export function displayBaseSize({ width, height }: Size, systemScale: number): n
     TESTED_TEXTS.every((text) => {
       const fontSize = base * FONT_SCALE_RANGE.max * systemScale;
       const fit = fitText(text, { width, fontSize, groupMark: ',', rounded: /\d/.test(text) });
-      return fit.lines.length * fit.fontSize * NUMBER_LINE_HEIGHT <= height;
+      return heightOf(fit) <= height;
     });
   return LARGER_BASES.find(holdsEverything) ?? SMALLEST_DISPLAY_SIZE;
 }

@@ -1,3 +1,4 @@
 export * from './displaySize';
 export * from './keypadLayout';
 export * from './textFit';
+export * from './textWidth';

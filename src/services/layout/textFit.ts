@@ -1,81 +1,102 @@
-// Advance widths of Lexend ExtraBold, per 1000 em. Kerning only ever narrows these.
-const DIGIT_WIDTHS = [705, 589, 548, 619, 681, 609, 589, 558, 607, 588];
-const WIDTHS: Record<string, number> = {
-  ...Object.fromEntries(DIGIT_WIDTHS.entries()),
-  ',': 296,
-  '.': 270,
-  '−': 580,
-  '’': 292,
-  "'": 272,
-  ' ': 338,
-  '\u00a0': 338,
-  e: 586,
-  i: 338,
-  l: 328,
-  m: 981,
-  r: 478,
-  t: 405,
-};
-const OTHER_WIDTH = 690;
-/** Platforms round each glyph to whole pixels in their own way. */
-const ALLOWANCE = 1.02;
+import { LINE_HEIGHT, numberWidthInEm, widthInEm } from './textWidth';
 
 const SMALLEST_SHARE = 0.6;
-export const NUMBER_LINE_HEIGHT = 1.15;
 /** The room that the ≈ mark takes before a number, in em. */
-const ROUNDING_MARK_EM = 0.8;
-
-export function widthInEm(text: string): number {
-  let width = 0;
-  for (const character of text) width += WIDTHS[character] ?? OTHER_WIDTH;
-  return (width * ALLOWANCE) / 1000;
-}
+export const ROUNDING_MARK_EM = 0.72;
 
 export interface TextFit {
   readonly fontSize: number;
   readonly lines: readonly string[];
 }
 
-function wrap(text: string, lineEm: number, groupMark: string): string[] {
-  const groups: string[] = text.match(new RegExp(`[^${groupMark} ]+[${groupMark} ]?`, 'g')) ?? [];
-  // A group that is wider than a line breaks after every third digit, and never in an exponent.
-  const pieces = groups.flatMap((group) =>
-    widthInEm(group) > lineEm ? (group.match(/e−?\d+|\d{1,3}|./g) ?? []) : group
-  );
-  const lines: string[] = [];
-  let line = '';
-  for (const piece of pieces) {
-    if (line && widthInEm(line + piece) > lineEm) {
-      lines.push(line);
-      line = '';
-    }
-    line += piece;
-  }
-  return [...lines, line];
+export interface TextRoom {
+  readonly width: number;
+  /** Without it, the text takes as many lines as it needs. */
+  readonly height?: number;
+  /** The size that is wanted. */
+  readonly fontSize: number;
 }
 
-export interface FitOptions {
-  readonly width: number;
-  readonly fontSize: number;
+export interface FitOptions extends TextRoom {
   readonly groupMark: string;
   readonly rounded?: boolean;
 }
 
-/** Shrinks text to 60% of its size, then wraps it, between digit groups or words where it can. */
+interface Piece {
+  readonly text: string;
+  readonly em: number;
+}
+
+export function heightOf({ fontSize, lines }: TextFit): number {
+  return lines.length * fontSize * LINE_HEIGHT;
+}
+
+/**
+ * Splits after digit groups, among long decimals, and before an exponent or a space: at the start
+ * of a line that is set to the right, a space does not show.
+ */
+function piecesOf(text: string, groupMark: string): string[] {
+  return text
+    .replace(/[.,]\d{5,}/g, (decimals) => decimals.replace(/\d{3}(?=\d\d)/g, '$&\n'))
+    .replace(/\d(?=e)/g, '$&\n')
+    .replaceAll(' ', '\n ')
+    .replaceAll(groupMark, '$&\n')
+    .split('\n');
+}
+
+/** Fills each line with as many pieces as keep it narrower than the limit, and at least one. */
+function wrap(pieces: readonly Piece[], limitEm: number): Piece[] {
+  const lines: Piece[] = [];
+  for (const piece of pieces) {
+    const line = lines.at(-1);
+    if (!line || line.em + piece.em >= limitEm) lines.push(piece);
+    else lines[lines.length - 1] = { text: line.text + piece.text, em: line.em + piece.em };
+  }
+  return lines;
+}
+
+/** Tries ever narrower lines. The largest text wins, then the fewest lines, then the most even. */
+function bestWrap(pieces: readonly Piece[], room: TextRoom, besideEm: number): TextFit {
+  const { width, height = Infinity, fontSize: wantedSize } = room;
+  let best: TextFit = { fontSize: -Infinity, lines: [] };
+  let limitEm = Infinity;
+  for (;;) {
+    const lines = wrap(pieces, limitEm);
+    const widestEm = Math.max(...lines.map(({ em }) => em));
+    const cap = Math.min(wantedSize, Math.floor(height / (lines.length * LINE_HEIGHT)));
+    const fontSize = Math.min(cap, Math.floor(width / (widestEm + besideEm)));
+    const isAsShort = lines.length === best.lines.length;
+    if (widestEm >= limitEm || (!isAsShort && cap <= best.fontSize)) return best;
+    if (isAsShort || fontSize > best.fontSize) {
+      best = { fontSize, lines: lines.map(({ text }) => text) };
+    }
+    limitEm = widestEm;
+  }
+}
+
+/**
+ * Fits a number, or the message in its place: it shrinks to 60% of its size, then wraps between
+ * digit groups or words, and if the lines still do not fit it shrinks until they do.
+ */
 export function fitText(text: string, options: FitOptions): TextFit {
-  const { width, fontSize, groupMark, rounded } = options;
+  const { width, height = Infinity, fontSize, groupMark, rounded } = options;
   const markEm = rounded ? ROUNDING_MARK_EM : 0;
-  const oneLineSize = Math.floor(width / (widthInEm(text) + markEm));
+  const oneLineSize = Math.floor(
+    Math.min(width / (numberWidthInEm(text) + markEm), height / LINE_HEIGHT)
+  );
   const smallest = fontSize * SMALLEST_SHARE;
   if (oneLineSize >= smallest) return { fontSize: Math.min(fontSize, oneLineSize), lines: [text] };
-  return { fontSize: smallest, lines: wrap(text, width / smallest - markEm, groupMark) };
+
+  const pieces = piecesOf(text, groupMark).map((piece) => ({
+    text: piece,
+    em: numberWidthInEm(piece),
+  }));
+  return bestWrap(pieces, { width, height, fontSize: smallest }, markEm);
 }
 
-/** The size at which a one-word label is whole in the given width. */
-export function labelSize(label: string, width: number, wantedSize: number): number {
-  return Math.min(wantedSize, Math.floor(width / widthInEm(label)));
-}
-
-export function widestWordInEm(text: string): number {
-  return Math.max(...text.split(/[ -]/).map(widthInEm));
+/** Fits a sentence: it wraps between words, and shrinks only if its lines do not fit. */
+export function fitWords(sentence: string, room: TextRoom): TextFit {
+  const words = sentence.match(/[^ ]+ */g) ?? [''];
+  const pieces = words.map((text) => ({ text, em: widthInEm(text) }));
+  return bestWrap(pieces, room, 0);
 }
