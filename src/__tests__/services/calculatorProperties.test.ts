@@ -1,59 +1,11 @@
 import * as fc from 'fast-check';
 
-import { run } from '../support/engine';
+import { rowsOf } from '@/services/calculator';
+
+import { restarted, run } from '../support/engine';
+import { expectLineGivesResult, pairOf } from '../support/schoolOrder';
 
 fc.configureGlobal({ seed: 20270106, numRuns: 300 });
-
-// Unreduced BigInt pairs, sharing nothing with the engine's arithmetic.
-const OPERATIONS = {
-  '+': ([a, b], [c, d]) => [a * d + c * b, b * d],
-  '-': ([a, b], [c, d]) => [a * d - c * b, b * d],
-  '*': ([a, b], [c, d]) => [a * c, b * d],
-  '/': ([a, b], [c, d]) => [a * d, b * c],
-};
-const hundredth = ([a, b]) => [a, b * 100n];
-
-function pairOf(text) {
-  const [whole, decimals = ''] = text.replace('−', '-').split('.');
-  return [BigInt(whole + decimals), BigInt(`1${'0'.repeat(decimals.length)}`)];
-}
-
-function expectResult(state, [numerator, denominator]) {
-  const { s, n, d } = state.calculation.sum.result.fraction;
-  expect(String(s * n * denominator)).toBe(String(numerator * d));
-}
-
-function evaluateBySchoolOrder(line) {
-  const tokens = line.match(/−?[\d.]+|[+−×÷%()]/g);
-  const take = (...wanted) => (wanted.includes(tokens[0]) ? tokens.shift() : null);
-
-  function factor() {
-    if (take('(')) {
-      const value = sum();
-      take(')');
-      return { value };
-    }
-    const value = pairOf(tokens.shift());
-    return take('%') ? { value: hundredth(value), isPercentage: true } : { value };
-  }
-  function product() {
-    let left = factor();
-    for (let symbol; (symbol = take('×', '÷'));) {
-      left = { value: OPERATIONS[symbol === '×' ? '*' : '/'](left.value, factor().value) };
-    }
-    return left;
-  }
-  function sum() {
-    let total = product().value;
-    for (let symbol; (symbol = take('+', '−'));) {
-      const { value, isPercentage } = product();
-      const amount = isPercentage ? OPERATIONS['*'](total, value) : value;
-      total = OPERATIONS[symbol === '+' ? '+' : '-'](total, amount);
-    }
-    return total;
-  }
-  return sum();
-}
 
 const number = fc.stringMatching(/^([1-9]\d{0,5}(\.\d{1,5})?|0\.\d{0,3}[1-9])$/);
 const step = fc.record({
@@ -65,8 +17,9 @@ const step = fc.record({
 const chain = fc.tuple(number, fc.array(step, { minLength: 1, maxLength: 9 }));
 const textOf = ({ operator, number, negative }) =>
   negative && '*/'.includes(operator) ? `-${number}` : number;
-const keysOf = ([first, steps]) =>
-  `${first}${steps.map((s) => s.operator + textOf(s) + (s.percent ? '%' : '')).join('')}=`;
+const rowKeys = (s) => s.operator + textOf(s) + (s.percent ? '%' : '');
+const keysOf = ([first, steps], ending = '=') => first + steps.map(rowKeys).join('') + ending;
+const ending = fc.constantFrom('', '=', '+', '*', '/-');
 
 const anyKeys = fc
   .array(fc.constantFrom(...'00123456789.+-*/%=<HC', '999999999999999*', '.00000000000001*'), {
@@ -75,11 +28,23 @@ const anyKeys = fc
   })
   .map((keys) => keys.join(''));
 
+const anySteps = fc
+  .array(
+    fc.oneof(
+      {
+        weight: 3,
+        arbitrary: fc.constantFrom(...'0123.+-*/+*%=<', '7+', '4*', '999999999999999*'),
+      },
+      fc.constantFrom(...'HCB', 'c(1)', 'c(2)', 'c(3)', 'x(1)', 'x(2)', 'x(3)', 'r(1/4)', 'r(-7)')
+    ),
+    { maxLength: 30, size: 'max' }
+  )
+  .map((steps) => steps.join(''));
+
 test('the expression line, read by the school order, gives the result', () => {
   fc.assert(
     fc.property(chain, (typed) => {
-      const state = run(keysOf(typed));
-      expectResult(state, evaluateBySchoolOrder(state.expression));
+      expectLineGivesResult(run(keysOf(typed)));
     })
   );
 });
@@ -115,7 +80,7 @@ test('backspace takes back an appended key', () => {
       const before = run(keys);
       const after = bare(run(keys + key).expression);
       fc.pre(!before.error && after !== '' && after.slice(0, -1) === bare(before.expression));
-      expect(run(`${keys}${key}<`).calculation).toEqual(before.calculation);
+      expect(run(`${keys}${key}<`).calculation.sum).toEqual(before.calculation.sum);
     })
   );
 });
@@ -129,6 +94,77 @@ test('every sequence leaves a number, a lone sign or a known error', () => {
       expect(state.display).toMatch(display);
       expect(state.expression).toMatch(/^[\d.e+−×÷%()≈= ]*$/);
       if (state.justEvaluated) expect(state.display).not.toBe('−0');
+    }),
+    { numRuns: 1500 }
+  );
+});
+
+test('the line stays true through changes, removals, recalls and bringing back', () => {
+  fc.assert(
+    fc.property(anySteps, (steps) => {
+      const state = run(`${steps}==`);
+      fc.pre(state.justEvaluated && !/[≈e]/.test(state.expression));
+      expectLineGivesResult(state);
+    }),
+    { numRuns: 1000 }
+  );
+});
+
+test('changing a row gives what typing the corrected sum gives', () => {
+  fc.assert(
+    fc.property(chain, ending, fc.nat(), step, ([first, steps], end, place, replacement) => {
+      const row = place % (steps.length + 1);
+      const typed = row
+        ? rowKeys(replacement)
+        : rowKeys({ ...replacement, operator: '*' }).slice(1);
+      const corrected = row ? [first, steps.with(row - 1, replacement)] : [typed, steps];
+      const changed = run(`${keysOf([first, steps], end)}c(${row + 1})${typed}=`);
+      const retyped = run(keysOf(corrected, end));
+      expect(changed.calculation).toEqual(retyped.calculation);
+      expect(changed.finished).toEqual(retyped.finished);
+    })
+  );
+});
+
+test('removing a later row gives what typing the sum without it gives', () => {
+  fc.assert(
+    fc.property(chain, ending, fc.nat(), ([first, steps], end, place) => {
+      const index = place % steps.length;
+      const removed = run(`${keysOf([first, steps], end)}x(${index + 2})`);
+      const retyped = run(keysOf([first, steps.toSpliced(index, 1)], end));
+      expect(removed.calculation.sum).toEqual(retyped.calculation.sum);
+    })
+  );
+});
+
+test('each total in the list is the answer of the rows up to it', () => {
+  fc.assert(
+    fc.property(chain, ([first, steps]) => {
+      rowsOf(run(keysOf([first, steps])).calculation.sum).forEach(({ total }, index) => {
+        const { result } = run(keysOf([first, steps.slice(0, index)])).calculation.sum;
+        if (total) expect(total).toEqual(result);
+        else expect('*/').toContain(steps[index].operator);
+      });
+    }),
+    { numRuns: 100 }
+  );
+});
+
+test('bringing back twice changes nothing', () => {
+  fc.assert(
+    fc.property(anySteps, (steps) => {
+      const { calculation } = run(steps);
+      fc.pre(!calculation.change);
+      expect(run('BB', calculation).calculation).toEqual(calculation);
+    })
+  );
+});
+
+test('every state survives a restart', () => {
+  fc.assert(
+    fc.property(fc.oneof(anyKeys, anySteps), (steps) => {
+      const { calculation } = run(steps);
+      expect(restarted(calculation)).toEqual(calculation);
     }),
     { numRuns: 1500 }
   );

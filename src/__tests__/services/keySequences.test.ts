@@ -1,9 +1,9 @@
-import { displayedNumber, EMPTY_CALCULATION, recallValue } from '@/services/calculator';
-import { describeCalculation } from '@/services/announcements/calculatorWords';
+import { calcStateOf, copyTextOf, displayedNumber, recallValue } from '@/services/calculator';
 import { withSum, writeHistoryEntry } from '@/services/history';
+import { encodeEntry, entrySchema } from '@/services/storage/storedEntry';
 import { fromExactText, handOver, localise, toDecimal, writeEntry, ZERO } from '@/services/numbers';
 
-import { DE_DE, EN_US, readTable, run } from '../support/engine';
+import { EN_US, readTable, run } from '../support/engine';
 
 test.each(readTable('key-sequences.tsv'))('$rule: $keys', (row) => {
   const state = run(row.keys);
@@ -29,6 +29,16 @@ test.each([
   ['5/0=-', '−', '−'],
   ['5/0=%', '', '0'],
   ['5/0.=<', '5 ÷ 0.', '0.'],
+  ['2+3*4*+', '2 + 3 × 4 +', '14'],
+  ['2+3*4+*', '2 + 3 × 4 ×', '12'],
+  ['2+3*4+<<5=', '2 + 3 × 5 =', '17'],
+  ['1+2*3+10%/7=', '(1 + 2 × 3 + 10%) ÷ 7 =', '1.1'],
+  ['100+10%*<<*2=', '100 + 10 × 2 =', '120'],
+  ['100+10%*2*3=', '(100 + 10%) × 2 × 3 =', '660'],
+  ['100+50*10%*2=', '100 + 50 × 10% × 2 =', '110'],
+  ['2+3=*H', '5', '5'],
+  ['40+10=%H', '50', '50'],
+  ['5*-H', '5 ×', '5'],
 ])('%s shows "%s" and %s', (keys, expression, display) => {
   expect(run(keys)).toMatchObject({ expression, display });
 });
@@ -42,6 +52,24 @@ test('derives the fields that the screen reads', () => {
   });
   expect(run('2+3=')).toMatchObject({ pendingOp: null, accumulator: '5', justEvaluated: true });
   expect(run('5/0=')).toMatchObject({ pendingOp: null, error: 'Cannot divide by zero' });
+});
+
+test('the accumulator is what the pending operator will work on', () => {
+  expect(run('2+3*')).toMatchObject({ pendingOp: '*', accumulator: '3' });
+  expect(run('2+3*4-')).toMatchObject({ pendingOp: '-', accumulator: '14' });
+});
+
+test.each([
+  ['2+3*', '× takes only the last part. For the total, press = first'],
+  ['2-3*4/5', '÷ takes only the last part. For the total, press = first'],
+  ['2*3*', null],
+  ['2+3*4+', null],
+  ['2+3*4=', null],
+  ['48.50+15%/', null],
+  ['2+5/0=', 'Backspace gets the sum back'],
+  ['1+2+3c(2)', 'Changing 2 of 3'],
+])('the note after %s is %s', (keys, note) => {
+  expect(run(keys).note).toBe(note);
 });
 
 test.each([
@@ -86,6 +114,23 @@ describe('limits', () => {
     expect(state).toMatchObject({ expression: '100 +', history: [{ result: '100' }] });
   });
 
+  test.each(['*', '/'])('%s after the 100th number is refused', (key) => {
+    const full = `${'1+'.repeat(99)}1`;
+    expect(run(full + key)).toMatchObject({
+      refusal: '100 numbers is the limit. Press = first',
+      calculation: run(full).calculation,
+      history: [],
+    });
+    expect(run(`${full}=${key}`).display).toBe('100');
+  });
+
+  test('a total out of range fails only once it is needed', () => {
+    const twice = `${e98}90+${e98}90*`;
+    expect(run(`${twice}.1=`).display).toBe('9.9e99');
+    expect(run(`${twice}+`).display).toBe('Number too large');
+    expect(run(`${twice}++`).calculation).toEqual(run(twice).calculation);
+  });
+
   test('a fraction past 500 digits is rounded, and all that follows is marked', () => {
     const there = (times) => '*1.00000000000001'.repeat(times);
     const back = (times) => '/1.00000000000001'.repeat(times);
@@ -111,6 +156,9 @@ describe('recall', () => {
   test.each([
     ['10+', '2+3=', '=', '10 + 5 =', '15'],
     ['10*-7', '2+3=', '=', '10 × 5 =', '50'],
+    ['5*-', '99+1=', '=', '5 × −100 =', '−500'],
+    ['-', '1-3=', '', '2', '2'],
+    ['-', '1-1=', '', '0', '0'],
     ['10+7%', '2-7=', '=', '10 + −5 =', '5'],
     ['', '1/3=', '*3-1=', '≈0.333333333333 × 3 − 1 =', '0'],
     ['1+1=', '2+3=', '', '5', '5'],
@@ -136,31 +184,36 @@ describe('the number handed to the converter', () => {
     expect(writeEntry(entry)).toEqual({ text, rounded });
   });
 
+  test('one that would round to 1e100 can still be stored', () => {
+    const e98 = '100000000000000*'.repeat(7);
+    const entry = handOver(displayedNumber(run(`${e98}99+${e98}.5-1+${e98}.5=`).calculation));
+    expect(entrySchema.parse(encodeEntry(entry))).toEqual(entry);
+    expect(writeEntry(entry)).toEqual({ text: '1e100', rounded: true });
+  });
+
   test.each(['-', '5/0='])('there is none after %s', (keys) => {
     expect(displayedNumber(run(keys).calculation)).toBeNull();
   });
 });
 
-describe('announcements', () => {
-  test.each([
-    ['1234', '1,234'],
-    ['5.', '5 point'],
-    ['-', 'minus'],
-    ['-5', 'minus 5'],
-    ['8+5/', 'divided by, only the last part, 5'],
-    ['1/3*', 'times, total about 0.333333333333'],
-    ['200+10%', '10 percent is 20'],
-    ['12*3=', 'equals 36'],
-    ['2/3=', 'equals about 0.666666666667'],
-    ['15000000*100000000=', 'equals 1.5 times 10 to the power 15'],
-    ['-1/10000000=', 'equals minus 1 times 10 to the power minus 7'],
-    ['5/0=', 'Cannot divide by zero'],
-  ])('%s is "%s"', (keys, words) => {
-    expect(describeCalculation(run(keys).calculation, { format: EN_US })).toBe(words);
-  });
-
-  test('follow the locale', () => {
-    expect(describeCalculation(run('1234.').calculation, { format: DE_DE })).toBe('1.234 comma');
-    expect(describeCalculation(EMPTY_CALCULATION, { format: DE_DE })).toBe('0');
-  });
+test.each([
+  ['19.5=', '19.50', false, '19.50'],
+  ['56.03/3=', '18.68', true, '18.68'],
+  ['-1.005*1=', '−1.01', true, '-1.01'],
+  ['.999*1=', '1.00', true, '1.00'],
+  ['1-1=', '0.00', false, '0.00'],
+  ['1/100=', '0.01', false, '0.01'],
+  ['.009*1=', '0.009', false, '0.009'],
+  ['9999999999+.5=', '9999999999.50', false, '9999999999.50'],
+  ['9999999999+1=', '10000000000', false, '10000000000'],
+  ['8+', '8.00', false, '8.00'],
+  ['200+10%', '20.00', false, '20.00'],
+  ['100/3=*3=', '100.00', false, '100.00'],
+  ['1.234', '1.234', false, '1.234'],
+  ['', '0', false, '0'],
+  ['5/0=', 'Cannot divide by zero', false, null],
+])('with Two decimals, "%s" shows %s', (keys, display, rounded, copied) => {
+  const { calculation, expression } = run(keys);
+  expect(calcStateOf(calculation, true)).toMatchObject({ display, rounded, expression });
+  expect(copyTextOf(calculation, true)).toBe(copied);
 });

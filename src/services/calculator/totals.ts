@@ -67,8 +67,10 @@ export function workOutTerm(written: WrittenTerm, previous: Term | undefined): T
 
 /** The unfinished sum that is written. `known` are first terms whose working still holds. */
 export function workOutSum({ terms, current }: WrittenSum, known: readonly Term[] = []): Sum {
-  const worked = known.slice();
-  for (const term of terms.slice(known.length)) worked.push(workOutTerm(term, worked.at(-1)));
+  let worked = known;
+  for (const term of terms.slice(known.length)) {
+    worked = [...worked, workOutTerm(term, worked.at(-1))];
+  }
   // The display is about to show this amount, so one that is out of range must fail here.
   amountOf(current, worked.at(-1));
   return inProgress(worked, current);
