@@ -1,16 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
+import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
 
-import { ScaledText } from '@/components/ScaledText';
+import { ActionButton } from '@/components/ActionButton';
+import { EmptyNote } from '@/components/EmptyNote';
+import { SumAnswer } from '@/components/sum/SumAnswer';
+import { SumRow } from '@/components/sum/SumRow';
+import { useSumActions } from '@/components/sum/useSumActions';
 import { TitledScreen } from '@/components/TitledScreen';
-import { selectCalcState, useStore } from '@/store';
+import { useColumnStyle } from '@/hooks/useColumnStyle';
+import { useContentWidth } from '@/hooks/useContentWidth';
+import { isEmptySum, rowsOf } from '@/services/calculator';
+import { useStore } from '@/store';
 
 export function SumScreen(): ReactElement {
   const navigation = useNavigation();
-  const { expression } = useStore(selectCalcState);
+  const sum = useStore(({ calculation }) => calculation.sum);
+  const hasKeptSum = useStore(({ calculation }) => !isEmptySum(calculation.kept));
+  const width = useContentWidth();
+  const { change, remove, bringBack } = useSumActions();
+
   return (
     <TitledScreen title="Your sum" onBack={navigation.goBack}>
-      <ScaledText>{expression}</ScaledText>
+      {/* Rows are keyed by place, so that the focus stays where it was after a removal. */}
+      <FlatList
+        data={rowsOf(sum)}
+        renderItem={({ item, index }) => (
+          <SumRow row={item} index={index} width={width} onChange={change} onRemove={remove} />
+        )}
+        contentContainerStyle={useColumnStyle()}
+        ListHeaderComponent={
+          hasKeptSum ? (
+            <ActionButton
+              flips
+              testID="sum-restore"
+              label="Bring back"
+              icon={Undo}
+              onPress={bringBack}
+            />
+          ) : null
+        }
+        ListFooterComponent={<SumAnswer sum={sum} width={width} />}
+        ListEmptyComponent={
+          <EmptyNote title="No numbers yet" advice="Type a sum, then check and correct it here." />
+        }
+      />
     </TitledScreen>
   );
 }

@@ -30,6 +30,7 @@ test.each([
   ['5+1=<', 'deleted equals, 1'],
   ['1+1234.5H', 'deleted 1,234.5, plus, total 1'],
   ['r(1/3)<', 'deleted about 0.333333333333, 0'],
+  ['1+2+3=x(2)', 'deleted plus 2, equals 4'],
   ['<', 'nothing to delete'],
   ['1+2=c(2)*', 'times 2'],
   ['1+2=c(2)*7', '7'],

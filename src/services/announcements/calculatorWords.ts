@@ -2,8 +2,10 @@ import {
   calcStateOf,
   OPERATOR_SYMBOLS,
   writeOperand,
+  writeRow,
   type Calculation,
   type KeyOutcome,
+  type Row,
 } from '@/services/calculator';
 import {
   decimalMarkName,
@@ -50,7 +52,7 @@ export function describeCalculation(calculation: Calculation, wording: Calculato
   return calculation.change ? `${calcStateOf(calculation).note}, ${words}` : words;
 }
 
-/** The one announcement that a key leads to. */
+/** The one announcement that a key, or the removal of a row, leads to. */
 export function describeKey(
   { calculation, refusal, deleted, event }: KeyOutcome,
   wording: CalculatorWording
@@ -64,4 +66,9 @@ export function describeKey(
   if (event) return `${EVENT_WORDS[event]}, ${words}`;
   if (!deleted) return words;
   return `deleted ${deleted === '.' ? decimalMarkName(format) : inWords(deleted, format)}, ${words}`;
+}
+
+/** A row of the list: "row 9, plus 7.25". */
+export function describeRow(row: Row, index: number, format: NumberFormat): string {
+  return `row ${index + 1}, ${inWords(writeRow(row), format)}`;
 }

@@ -2,7 +2,7 @@
 import { attempt } from '@/services/numbers';
 
 import { evaluate, type SumOutcome } from './keyRules';
-import { withoutRow, withRow, type Row } from './rows';
+import { rowAt, withoutRow, withRow, writeRow, type Row } from './rows';
 import type { Sum, WrittenSum } from './sum';
 import { totalWith, workOutSum } from './totals';
 
@@ -29,5 +29,6 @@ export function sumWithoutRow(sum: Sum, index: number): SumOutcome {
   return unlessItFails(sum, () => ({
     ...rework(sum, withoutRow(sum, index), index),
     replaces: true,
+    deleted: writeRow(rowAt(sum, index)),
   }));
 }

@@ -4,6 +4,6 @@ export type { Change } from './changeRules';
 export * from './expressionLine';
 export { pressSumKey, type FinishedSum } from './keyRules';
 export { NO_NUMBER } from './operandRules';
-export { countRows, rowsOf, type Row, type TotalledRow } from './rows';
+export { countRows, rowsOf, writeRow, type Row, type TotalledRow } from './rows';
 export * from './sum';
 export { workOutSum } from './totals';

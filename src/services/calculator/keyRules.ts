@@ -45,7 +45,7 @@ export interface FinishedSum {
 export interface KeyReport extends Partial<Refusal> {
   /** Set when the key completed a sum that belongs in the history. */
   readonly finished?: FinishedSum;
-  /** What a backspace took from the line, as it was written there; empty if there was nothing. */
+  /** What a backspace or a removal took from the line, as it was written; empty for nothing. */
   readonly deleted?: string;
   readonly event?: 'cleared' | 'errorTakenBack' | 'changed' | 'changeCancelled';
 }

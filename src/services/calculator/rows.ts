@@ -2,6 +2,7 @@
 import { oncePer } from '@/services/cache';
 import { attempt, hasNumber, negated, type ExactValue, type Operator } from '@/services/numbers';
 
+import { OPERATOR_SYMBOLS, writeOperand } from './expressionLine';
 import { closesTotal, EMPTY_SUM, operandOf, type Operand, type Sum, type WrittenSum } from './sum';
 import { totalWith } from './totals';
 
@@ -25,6 +26,11 @@ export function rowAt({ terms, current }: WrittenSum, index: number): Row {
     operator: terms[index - 1]?.operator ?? null,
     operand: operandOf(terms[index] ?? current),
   };
+}
+
+/** Locale-free: `+ 7.25`. */
+export function writeRow({ operator, operand }: Row): string {
+  return (operator ? `${OPERATOR_SYMBOLS[operator]} ` : '') + writeOperand(operand);
 }
 
 function totalAt({ terms, current }: Sum, index: number): ExactValue | null {
