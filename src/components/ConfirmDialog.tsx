@@ -2,13 +2,15 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { announceInTurn, moveFocusTo } from '@/services/feedback';
-import { lastPressedControl } from '@/services/touch';
+import { useHands } from '@/hooks/useHands';
+import { announcements } from '@/services/announcements';
+import { announce, expectScreenChange, moveFocusTo } from '@/services/feedback';
 import { useStore } from '@/store';
 import type { Question } from '@/store/slices/noticesSlice';
 import { radius, space, stroke, useLook } from '@/theme';
 
 import { ActionButton } from './ActionButton';
+import { LEFT_TO_RIGHT } from './leftToRight';
 import { ScaledText } from './ScaledText';
 
 /** The app's one dialog. It stands at the foot of the screen, well away from the C key. */
@@ -17,22 +19,27 @@ export function ConfirmDialog(): ReactElement | null {
   return question && <OpenDialog question={question} />;
 }
 
+function answer(isConfirmed: boolean): void {
+  expectScreenChange();
+  useStore.getState().answerQuestion(isConfirmed);
+}
+
 function OpenDialog({ question }: { question: Question }): ReactElement {
   const { title, detail, confirmLabel } = question;
-  const answer = useStore((state) => state.answerQuestion);
+  const { focusReturn } = useHands();
   const { theme } = useLook();
   const insets = useSafeAreaInsets();
   const cancelButton = useRef<View>(null);
 
   useEffect(() => {
-    const opener = lastPressedControl();
+    const opener = focusReturn.lastPressed();
     // After the dialog has left the screen, which until then keeps the focus to itself.
     return () => void setTimeout(() => moveFocusTo(opener?.current), 0);
-  }, []);
+  }, [focusReturn]);
 
   function introduce(): void {
     moveFocusTo(cancelButton.current);
-    announceInTurn(title);
+    announce(announcements.question(title));
   }
 
   return (
@@ -49,11 +56,14 @@ function OpenDialog({ question }: { question: Question }): ReactElement {
       <View
         style={[
           styles.scrim,
+          LEFT_TO_RIGHT,
           { backgroundColor: theme.scrim, paddingTop: insets.top, paddingBottom: insets.bottom },
         ]}
       >
         <View
           testID="dialog"
+          // A flattened view is not its buttons' parent, and would never get the escape gesture.
+          collapsable={false}
           onAccessibilityEscape={() => answer(false)}
           style={[styles.card, { backgroundColor: theme.background, borderColor: theme.accent }]}
         >

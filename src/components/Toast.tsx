@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTabArea } from '@/hooks/useTabArea';
+import { announcements } from '@/services/announcements';
 import { announce } from '@/services/feedback';
 import { isWide, SMALLEST_TARGET } from '@/services/layout';
 import { useStore } from '@/store';
@@ -24,7 +25,7 @@ export function Toast(): ReactElement | null {
 
   useEffect(() => {
     if (!toast) return undefined;
-    announce(toast.message);
+    announce(announcements.toast(toast.message));
     const { hideToast } = useStore.getState();
     const timer = setTimeout(hideToast, SHORTEST_MS + toast.message.length * MS_PER_CHARACTER);
     return () => clearTimeout(timer);

@@ -1,72 +1,80 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { describeKey } from '@/services/announcements/calculatorWords';
-import {
-  calcStateOf,
-  displayedNumber,
-  NO_NUMBER,
-  pressKey,
-  type CalculatorKey,
-} from '@/services/calculator';
+import { announcements } from '@/services/announcements';
+import { NO_NUMBER, type CalculatorKey } from '@/services/calculator';
 import { announce } from '@/services/feedback';
 import type { NumberFormat } from '@/services/numbers';
-import { afterDisplay } from '@/services/timing';
-import { useStore } from '@/store';
-import { selectClearLosesSum } from '@/store/slices/calculatorSlice';
+import { selectCalcState, useStore } from '@/store';
+import { refused, type PressOutcome } from '@/store/feedback';
+import type { KeypadActions } from '@/store/keypadActions';
+import {
+  selectClearLosesSum,
+  selectCopyText,
+  selectNumberToConvert,
+  selectWouldRefuse,
+} from '@/store/slices/calculatorSlice';
 import { useLook } from '@/theme';
 
-import type { KeypadActions, KeyResponse } from './keyResponse';
-import { useConverterActions } from './useConverterActions';
+import { useCopy } from './useCopy';
 
 export type CalculatorAction = CalculatorKey | 'convert';
 
-function enter(key: CalculatorKey, format: NumberFormat): KeyResponse {
-  const outcome = useStore.getState().pressCalculatorKey(key);
-  const { twoDecimals } = useStore.getState().settings;
+const { getState } = useStore;
+
+function enter(key: CalculatorKey, format: NumberFormat): PressOutcome {
+  const { pressCalculatorKey, settings } = getState();
+  const outcome = pressCalculatorKey(key);
   return {
     refusal: outcome.refusal,
-    describe: () => describeKey(outcome, { format, twoDecimals }),
+    announcement: announcements.calculatorKey(outcome, {
+      format,
+      twoDecimals: settings.twoDecimals,
+    }),
   };
 }
 
-function clear(): KeyResponse {
-  const { settings, askToConfirm, pressCalculatorKey } = useStore.getState();
-  function clearNow(): void {
-    pressCalculatorKey('clear');
-    afterDisplay(() => announce('cleared'));
-  }
-  askToConfirm(
-    { title: 'Clear calculation?', confirmLabel: 'Clear', onConfirm: clearNow },
-    settings.confirmClear && selectClearLosesSum(useStore.getState())
-  );
+function clear(format: NumberFormat): PressOutcome {
+  if (!getState().settings.confirmClear || !selectClearLosesSum(getState()))
+    return enter('clear', format);
+  getState().askToConfirm({
+    title: 'Clear calculation?',
+    confirmLabel: 'Clear',
+    onConfirm: () => announce(enter('clear', format).announcement!),
+  });
   return {};
 }
 
 function wouldRefuse(action: CalculatorAction): boolean {
-  const { calculation } = useStore.getState();
-  if (action === 'convert') return !calcStateOf(calculation).error && !displayedNumber(calculation);
-  return pressKey(calculation, action).refusal !== undefined;
+  if (action !== 'convert') return selectWouldRefuse(getState(), action);
+  return !selectCalcState(getState()).error && !selectNumberToConvert(getState());
 }
 
 export function useCalculatorActions(): KeypadActions<CalculatorAction> {
   const { numberFormat } = useLook();
   const navigation = useNavigation();
-  const { describe } = useConverterActions();
+  const copy = useCopy();
 
   return useMemo(() => {
-    function press(action: CalculatorAction): KeyResponse {
-      if (action === 'clear') return clear();
-      if (action !== 'convert') return enter(action, numberFormat);
-
-      const { calculation, receiveAmount } = useStore.getState();
-      if (calcStateOf(calculation).error) return enter('backspace', numberFormat);
-      const number = displayedNumber(calculation);
-      if (!number) return NO_NUMBER;
-      receiveAmount(number);
+    function sendToConverter(): PressOutcome {
+      if (selectCalcState(getState()).error) return enter('backspace', numberFormat);
+      const number = selectNumberToConvert(getState());
+      if (!number) return refused(NO_NUMBER.refusal);
+      getState().receiveAmount(number);
       navigation.navigate('Converter');
-      return { describe };
+      return { announcement: announcements.conversion(getState(), numberFormat) };
     }
-    return { press, wouldRefuse };
-  }, [describe, navigation, numberFormat]);
+
+    function press(action: CalculatorAction): PressOutcome {
+      if (action === 'convert') return sendToConverter();
+      return action === 'clear' ? clear(numberFormat) : enter(action, numberFormat);
+    }
+
+    return {
+      press,
+      wouldRefuse,
+      entry: () => selectNumberToConvert(getState()),
+      copy: () => void copy(selectCopyText(getState())),
+    };
+  }, [copy, navigation, numberFormat]);
 }

@@ -1,45 +1,60 @@
 import { useMemo } from 'react';
 
-import { describeConversion } from '@/services/converter';
+import { announcements } from '@/services/announcements';
+import { convert } from '@/services/converter';
 import { announce } from '@/services/feedback';
 import { editEntry, type EntryKey } from '@/services/numbers';
 import { useStore } from '@/store';
+import { giveFeedback, refused, type PressOutcome } from '@/store/feedback';
+import type { KeypadActions } from '@/store/keypadActions';
 import { useLook } from '@/theme';
 
-import type { KeypadActions } from './keyResponse';
+import { useCopy } from './useCopy';
 
 interface ConverterActions extends KeypadActions<EntryKey> {
-  /** The amount and its result as they stand, in words. */
-  readonly describe: () => string;
   readonly swap: () => void;
   readonly clear: () => void;
 }
 
 export function useConverterActions(): ConverterActions {
   const { numberFormat } = useLook();
-  return useMemo(() => {
-    const { pressAmountKey, swapCurrencies, askToConfirm } = useStore.getState();
+  const copy = useCopy();
 
-    function describe(): string {
-      const { converter, snapshot } = useStore.getState();
-      return describeConversion(converter, snapshot.rates, numberFormat);
+  return useMemo(() => {
+    const { getState } = useStore;
+
+    function press(key: EntryKey | 'clear'): PressOutcome {
+      const { refusal } = getState().pressAmountKey(key === 'clear' ? 'clearEntry' : key) ?? {};
+      return refusal
+        ? refused(refusal)
+        : { announcement: announcements.amountKey(getState(), numberFormat) };
     }
 
-    function swapNow(): void {
-      swapCurrencies();
-      announce(describe());
+    function swap(): void {
+      const { converter, settings, askToConfirm, swapCurrencies } = getState();
+      const { fromCode, toCode } = converter;
+      function onConfirm(): void {
+        swapCurrencies();
+        announce(announcements.swap(getState(), numberFormat));
+      }
+      askToConfirm(
+        {
+          title: `Swap ${fromCode} and ${toCode}?`,
+          detail: `The amount will convert from ${toCode} to ${fromCode}.`,
+          confirmLabel: 'Swap',
+          onConfirm,
+        },
+        settings.confirmSwap
+      );
     }
 
     return {
-      describe,
-      press: (key) => pressAmountKey(key) ?? { describe },
-      wouldRefuse: (key) => 'refusal' in editEntry(useStore.getState().converter.amount, key),
-      clear: () => void pressAmountKey('clearEntry'),
-      swap: () =>
-        askToConfirm(
-          { title: 'Swap currencies?', confirmLabel: 'Swap', onConfirm: swapNow },
-          useStore.getState().settings.confirmSwap
-        ),
+      press,
+      swap,
+      clear: () => giveFeedback(press('clear')),
+      wouldRefuse: (key) => 'refusal' in editEntry(getState().converter.amount, key),
+      entry: () => getState().converter.amount,
+      copy: () => void copy(convert(getState().converter, getState().snapshot.rates).decimalText),
     };
-  }, [numberFormat]);
+  }, [copy, numberFormat]);
 }

@@ -1,5 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
+import { useCallback } from 'react';
 
+import { logFailure } from '@/services/log';
 import { forClipboard } from '@/services/numbers';
 import { useStore } from '@/store';
 import { useLook } from '@/theme';
@@ -7,12 +9,15 @@ import { useLook } from '@/theme';
 /** Gives a function that copies decimal text, or says that there is none. */
 export function useCopy(): (decimalText: string | null) => Promise<void> {
   const { numberFormat } = useLook();
-  return async (decimalText) => {
-    const { showToast } = useStore.getState();
-    if (decimalText === null) return showToast('No number to copy');
-    const isCopied = await setStringAsync(forClipboard(decimalText, numberFormat)).catch(
-      () => false
-    );
-    showToast(isCopied ? 'Copied' : "Couldn't copy");
-  };
+  return useCallback(
+    async (decimalText) => {
+      const { showToast } = useStore.getState();
+      if (decimalText === null) return showToast('No number to copy');
+      const isCopied = await setStringAsync(forClipboard(decimalText, numberFormat)).catch(
+        logFailure
+      );
+      showToast(isCopied ? 'Copied' : "Couldn't copy");
+    },
+    [numberFormat]
+  );
 }

@@ -1,5 +1,5 @@
-import { useMemo, useRef } from 'react';
-import type { GestureResponderEvent, ViewProps, ViewStyle } from 'react-native';
+import { useMemo } from 'react';
+import type { ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, type AnimatedStyle } from 'react-native-reanimated';
 
@@ -13,48 +13,35 @@ const SWIPE_DISTANCE = 32;
 interface DeleteGesture {
   readonly gesture: ComposedGesture;
   readonly slideStyle: AnimatedStyle<ViewStyle>;
-  /** For the row: stops a browser from taking the end of a gesture for a click. */
-  readonly rowProps: ViewProps;
 }
 
 /** A sideways swipe or a long press on a row, either of which offers Delete. */
 export function useDeleteGesture(offerDelete: () => void): DeleteGesture {
   const holdMs = useStore(({ settings }) => LONG_PRESS_MS[settings.longPress]);
   const offset = useSharedValue(0);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.value }] }));
-  const hasOffered = useRef(false);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   const gesture = useMemo(() => {
-    function offer(): void {
-      hasOffered.current = true;
-      offerDelete();
-    }
-
     const swipe = Gesture.Pan()
       .runOnJS(true)
       .withTestId('history-swipe')
       .activeOffsetX([-TREMOR_DISTANCE, TREMOR_DISTANCE])
       .failOffsetY([-TREMOR_DISTANCE, TREMOR_DISTANCE])
       .onUpdate(({ translationX }) => {
-        if (!selectReducesMotion(useStore.getState())) offset.value = translationX;
+        if (!selectReducesMotion(useStore.getState())) offset.set(translationX);
       })
       .onEnd(({ translationX }, isComplete) => {
-        offset.value = 0;
-        if (isComplete && Math.abs(translationX) >= SWIPE_DISTANCE) offer();
+        offset.set(0);
+        if (isComplete && Math.abs(translationX) >= SWIPE_DISTANCE) offerDelete();
       });
     const hold = Gesture.LongPress()
       .runOnJS(true)
       .withTestId('history-hold')
       .minDuration(holdMs)
       .maxDistance(TREMOR_DISTANCE)
-      .onStart(offer);
+      .onStart(offerDelete);
     return Gesture.Race(swipe, hold);
   }, [holdMs, offerDelete, offset]);
 
-  function onTouchEnd(event: GestureResponderEvent): void {
-    if (hasOffered.current && event.cancelable) event.preventDefault();
-    hasOffered.current = false;
-  }
-
-  return { gesture, slideStyle, rowProps: { onTouchEnd } };
+  return { gesture, slideStyle };
 }

@@ -1,18 +1,17 @@
-import { useEffect, type RefObject } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 import {
-  contains,
-  isBounce,
   keyAt,
-  listenToTouches,
   pageRectOf,
+  pointOf,
+  type Finger,
   type PointerId,
   type PressTracker,
 } from '@/services/touch';
 import type { Point } from '@/types/geometry';
 
-import { useTabArea } from './useTabArea';
+import { useHands } from './useHands';
 
 interface KeypadSurface<Key> {
   readonly view: RefObject<View | null>;
@@ -20,45 +19,44 @@ interface KeypadSurface<Key> {
   readonly gap: number;
 }
 
-/** Feeds the tracker with every finger on the keypad, found by position and not by target. */
+interface FingerTaker<Key> {
+  readonly tracker: PressTracker<Key>;
+  readonly landFinger: (id: PointerId, key: Key, finger: Finger) => void;
+}
+
+/** Passes on every finger on the keypad, found by its measured place and not by its target. */
 export function useKeypadTouches<Key>(
   isActive: boolean,
-  tracker: PressTracker<Key>,
+  { tracker, landFinger }: FingerTaker<Key>,
   { view, rows, gap }: KeypadSurface<Key>
 ): void {
-  const area = useTabArea();
+  const { relay } = useHands();
+  // Kept across changes of layout, which must not make the keypad lose a finger.
+  const [ownFingers] = useState(() => new Set<PointerId>());
 
   useEffect(() => {
-    if (!isActive) return undefined;
-    const ownFingers = new Set<PointerId>();
-
     function land(id: PointerId, point: Point): void {
-      // In a window so small that the screen scrolls, keys can lie behind the tab bar.
-      const keypad = view.current && contains(area, point) ? pageRectOf(view.current) : null;
+      const keypad = isActive && view.current && pageRectOf(view.current);
       const hit = keypad && keyAt(rows, keypad, gap, point);
       if (!hit) return;
       ownFingers.add(id);
-      if (!isBounce(view, point)) tracker.land(id, hit.key, { point, cell: hit.cell });
+      landFinger(id, hit.key, { owner: view, point, landedAt: Date.now(), cell: hit.cell });
     }
 
-    const stopListening = listenToTouches((phase, event) => {
-      for (const { identifier, pageX, pageY } of Array.from(event.nativeEvent.changedTouches)) {
-        const point = { x: pageX, y: pageY };
-        if (phase === 'start') land(identifier, point);
-        else tracker.move(identifier, point);
+    return relay.listen((phase, event) => {
+      for (const touch of Array.from(event.nativeEvent.changedTouches)) {
+        const id = touch.identifier;
+        if (phase === 'start') land(id, pointOf(touch));
+        else tracker.move(id, pointOf(touch));
+        if (phase === 'start' || phase === 'move' || !ownFingers.delete(id)) continue;
 
-        if (phase === 'cancel') tracker.cancel(identifier);
-        if (phase === 'end' && ownFingers.delete(identifier)) {
-          // Or a browser would follow with a click, and the key would count twice.
-          if (event.cancelable) event.preventDefault();
-          tracker.lift(identifier);
-        }
+        // Or a browser would follow with a click, on whatever is then under the finger.
+        if (event.cancelable) event.preventDefault();
+        if (phase === 'end') tracker.lift(id);
+        else tracker.cancel(id);
       }
     });
+  }, [relay, ownFingers, isActive, tracker, landFinger, view, rows, gap]);
 
-    return () => {
-      stopListening();
-      tracker.cancelAll();
-    };
-  }, [isActive, tracker, view, rows, gap, area]);
+  useEffect(() => (isActive ? tracker.cancelAll : undefined), [isActive, tracker]);
 }

@@ -1,16 +1,17 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { CrashScreen } from '@/components/CrashScreen';
+import { LEFT_TO_RIGHT } from '@/components/leftToRight';
 import { Toast } from '@/components/Toast';
-import { useKeyClick } from '@/hooks/useKeyClick';
+import { createHands, HandsContext } from '@/hooks/useHands';
 import { usePageStyle } from '@/hooks/usePageStyle';
 import { useRateRefresh } from '@/hooks/useRateRefresh';
+import { useSoundAndSpeech } from '@/hooks/useSoundAndSpeech';
 import { useSystemMotion } from '@/hooks/useSystemMotion';
-import { touchRelayProps } from '@/services/touch';
 import { useStore } from '@/store';
 import { useLook } from '@/theme';
 
@@ -25,24 +26,27 @@ function dropNotices(): void {
 /** The screens, and what is shown over them or runs beside them. */
 export function Shell(): ReactElement {
   const { theme } = useLook();
-  useKeyClick();
+  const [hands] = useState(createHands);
   usePageStyle();
   useRateRefresh();
+  useSoundAndSpeech();
   useSystemMotion();
 
   return (
     <View
-      {...touchRelayProps}
+      {...hands.relay.rootProps}
       testID="app"
       role="main"
-      style={[styles.shell, { backgroundColor: theme.background }]}
+      style={[styles.shell, LEFT_TO_RIGHT, { backgroundColor: theme.background }]}
     >
       <StatusBar style={theme.isLight ? 'dark' : 'light'} />
-      <ErrorBoundary FallbackComponent={CrashScreen} onReset={dropNotices}>
-        <Routes />
-        <Toast />
-        <ConfirmDialog />
-      </ErrorBoundary>
+      <HandsContext value={hands}>
+        <ErrorBoundary FallbackComponent={CrashScreen} onReset={dropNotices}>
+          <Routes />
+          <Toast />
+          <ConfirmDialog />
+        </ErrorBoundary>
+      </HandsContext>
     </View>
   );
 }

@@ -7,11 +7,10 @@ import { SearchField } from '@/components/converter/SearchField';
 import { EmptyNote } from '@/components/EmptyNote';
 import { SectionTitle } from '@/components/SectionTitle';
 import { TitledScreen } from '@/components/TitledScreen';
+import { useAnnounce } from '@/hooks/useAnnounce';
 import { useColumnStyle } from '@/hooks/useColumnStyle';
-import { useConverterActions } from '@/hooks/useConverterActions';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { pickerItems } from '@/services/currencies/search';
-import { announce } from '@/services/feedback';
 import { useStore } from '@/store';
 import type { StackRoutes } from '@/types/routes';
 
@@ -21,16 +20,16 @@ export function CurrencyPickerScreen({ navigation, route }: CurrencyPickerProps)
   const { side } = route.params;
   const [query, setQuery] = useState('');
   const favourites = useStore(({ converter }) => converter.favourites);
-  const { describe } = useConverterActions();
+  const announce = useAnnounce();
   const keyboardHeight = useKeyboardHeight();
 
   const choose = useCallback(
     (code: string) => {
       useStore.getState().chooseCurrency(side, code);
-      announce(describe());
+      announce.conversion();
       navigation.goBack();
     },
-    [describe, navigation, side]
+    [announce, navigation, side]
   );
 
   return (

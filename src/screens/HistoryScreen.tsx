@@ -7,32 +7,24 @@ import { ActionButton } from '@/components/ActionButton';
 import { EmptyNote } from '@/components/EmptyNote';
 import { HistoryRow } from '@/components/history/HistoryRow';
 import { TitledScreen } from '@/components/TitledScreen';
+import { useAnnounce } from '@/hooks/useAnnounce';
 import { useColumnStyle } from '@/hooks/useColumnStyle';
-import { describeCalculation } from '@/services/announcements/calculatorWords';
-import { announce } from '@/services/feedback';
 import type { HistoryEntry } from '@/services/history';
 import { useStore } from '@/store';
-import { useLook } from '@/theme';
 
 export function HistoryScreen(): ReactElement {
   const navigation = useNavigation();
   const history = useStore((state) => state.history);
   const askToClearHistory = useStore((state) => state.askToClearHistory);
-  const { numberFormat } = useLook();
+  const announce = useAnnounce();
 
   const recall = useCallback(
     (entry: HistoryEntry) => {
       useStore.getState().recall(entry);
-      const { calculation, settings } = useStore.getState();
-      announce(
-        describeCalculation(calculation, {
-          format: numberFormat,
-          twoDecimals: settings.twoDecimals,
-        })
-      );
+      announce.calculation();
       navigation.goBack();
     },
-    [navigation, numberFormat]
+    [announce, navigation]
   );
 
   return (

@@ -13,6 +13,7 @@ import {
   textsOf,
   type,
   typeAmount,
+  wait,
 } from '../support/app';
 import { device } from '../support/device';
 
@@ -27,7 +28,7 @@ async function choose(side, code) {
   await press(`currency-${code}`);
 }
 
-test('check 9: the result follows, and is announced after, every key', async () => {
+test('check 9: the result follows every key, and is announced after a pause', async () => {
   await launch();
   await press('tab-converter');
   for (const [key, result] of [
@@ -38,11 +39,8 @@ test('check 9: the result follows, and is announced after, every key', async () 
     await typeAmount(key);
     expect(textOf('converter-result')).toBe(result);
   }
-  expect(spoken()).toEqual([
-    '1 US Dollar is 0.92 Euro',
-    '10 US Dollar is 9.20 Euro',
-    '100 US Dollar is 92.00 Euro',
-  ]);
+  await wait(1000);
+  expect(spoken()).toEqual(['1', '10', '100', '100 US Dollar is 92.00 Euro']);
   expect(textOf('rate-line')).toBe('1 USD = 0.9200 EUR');
 });
 

@@ -2,23 +2,32 @@ import { readHardwareKey } from '@/services/keyboard';
 
 import { EN_US } from '../support/engine';
 
-const USE_POINT = { refusal: 'The decimal mark is a point (.)' };
-const USE_COMMA = { refusal: 'The decimal mark is a comma (,)' };
+const read = (decimalMark, groupMark, key, code = '') =>
+  readHardwareKey({ key, code }, { ...EN_US, decimalMark, groupMark });
 
 test.each([
   ['.', ',', '.', 'point'],
-  ['.', ',', ',', USE_POINT],
+  ['.', ',', ',', 'groupMark'],
   [',', '.', ',', 'point'],
-  [',', '.', '.', USE_COMMA],
+  [',', '.', '.', 'groupMark'],
   [',', '\u00a0', '.', 'point'],
-  [',', '\u00a0', ' ', USE_COMMA],
-  ['.', '’', "'", USE_POINT],
-  ['.', ',', '，', USE_POINT],
+  [',', '\u00a0', ' ', 'spacer'],
+  ['.', '’', "'", 'spacer'],
+  ['.', ',', '，', 'groupMark'],
   ['.', ',', 'X', '*'],
   ['.', ',', '٧', '7'],
   ['.', ',', '７', '7'],
+  ['.', ',', 'Delete', 'clearEntry'],
   ['.', ',', '²', undefined],
   ['.', ',', 'F5', undefined],
 ])('with marks "%s" and "%s", the key "%s" means %j', (decimalMark, groupMark, key, meaning) => {
-  expect(readHardwareKey(key, { ...EN_US, decimalMark, groupMark })).toEqual(meaning);
+  expect(read(decimalMark, groupMark, key)).toEqual(meaning);
+});
+
+test.each([
+  ['.', 'point'],
+  [',', 'point'],
+  ['Delete', 'clearEntry'],
+])("the number pad's decimal key, sending %s, means %s", (key, meaning) => {
+  expect(read(',', '.', key, 'NumpadDecimal')).toBe(meaning);
 });

@@ -45,7 +45,8 @@ export const textOf = (testID) => textIn(screen.getByTestId(testID)).replaceAll(
 export const styleOf = (testID) => StyleSheet.flatten(screen.getByTestId(testID).props.style);
 export const control = (testID) => screen.getByTestId(testID);
 
-export const spoken = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+export const spoken = () =>
+  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words);
 
 export async function notify(listeners, news) {
   act(() => listeners.forEach((listener) => listener(news)));

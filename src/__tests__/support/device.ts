@@ -11,8 +11,11 @@ function freshDevice() {
     connectionListeners: new Set(),
     appStateListeners: new Set(),
     motionListeners: new Set(),
+    screenReaderListeners: new Set(),
+    isScreenReaderOn: false,
+    voices: [{ identifier: 'en-us-x-sfg-local', language: 'en-US' }],
     reply: async () => ({ status: 200, text: async () => JSON.stringify(providerReply()) }),
-    sound: { seekTo: jest.fn(async () => {}), play: jest.fn(), remove: jest.fn() },
+    sound: { seekTo: jest.fn(async () => {}), play: jest.fn(), release: jest.fn() },
   };
 }
 

@@ -1,5 +1,4 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use import */
-import { act } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -25,6 +24,11 @@ jest.mock('expo-haptics', () => ({
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
   createAudioPlayer: jest.fn(() => mockDevice.sound),
+}));
+jest.mock('expo-speech', () => ({
+  getAvailableVoicesAsync: jest.fn(async () => mockDevice.voices),
+  speak: jest.fn(),
+  stop: jest.fn(async () => {}),
 }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -54,9 +58,10 @@ beforeEach(() => {
   global.fetch = jest.fn((...request) => mockDevice.reply(...request));
   AppState.addEventListener = (_, listener) => subscribeTo(mockDevice.appStateListeners, listener);
   AccessibilityInfo.isReduceMotionEnabled = async () => false;
-  AccessibilityInfo.addEventListener = (_, listener) =>
-    subscribeTo(mockDevice.motionListeners, listener);
+  AccessibilityInfo.isScreenReaderEnabled = async () => mockDevice.isScreenReaderOn;
+  AccessibilityInfo.addEventListener = (name, listener) =>
+    subscribeTo(
+      mockDevice[name === 'reduceMotionChanged' ? 'motionListeners' : 'screenReaderListeners'],
+      listener
+    );
 });
-
-// The next test gets new timers, and would wait for ever behind a turn that never came.
-afterEach(() => act(() => jest.advanceTimersByTimeAsync(5)));

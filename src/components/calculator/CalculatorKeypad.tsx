@@ -2,9 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 
 import { Keypad } from '@/components/keypad/Keypad';
 import { useCalculatorActions } from '@/hooks/useCalculatorActions';
-import { useStoreAfterDisplay } from '@/hooks/useStoreAfterDisplay';
-import { pendingOperator } from '@/services/calculator';
 import type { KeypadLayout } from '@/services/layout';
+import { selectCalcState, useStore } from '@/store';
 import { useLook } from '@/theme';
 
 import { calculatorKeys } from './calculatorKeys';
@@ -18,7 +17,7 @@ export function CalculatorKeypad({ layout, rowCount }: CalculatorKeypadProps): R
   const { numberFormat } = useLook();
   const rows = useMemo(() => calculatorKeys(numberFormat, rowCount), [numberFormat, rowCount]);
   const actions = useCalculatorActions();
-  const pending = useStoreAfterDisplay(({ calculation }) => pendingOperator(calculation));
+  const pending = useStore((state) => selectCalcState(state).pendingOp);
   return (
     <Keypad
       rows={rows}

@@ -41,6 +41,7 @@ export function ConverterPanel({ layout: { panel, gap } }: { layout: KeypadLayou
       label="Swap currencies"
       text="Swap"
       icon={ArrowUpDown}
+      flips
       onPress={swap}
     />
   );

@@ -44,9 +44,9 @@ export const HistoryRow = memo(function HistoryRow({
     () => useStore.getState().askToDeleteEntry(entry.id, shown),
     [entry.id, shown]
   );
-  const { gesture, slideStyle, rowProps } = useDeleteGesture(offerDelete);
+  const { gesture, slideStyle } = useDeleteGesture(offerDelete);
 
-  // A mouse that has swiped or held the row still clicks it as it lets go.
+  // A pointer that has swiped or held the row still presses it as it lets go.
   function recall(): void {
     if (!useStore.getState().question) onRecall(entry);
   }
@@ -54,7 +54,7 @@ export const HistoryRow = memo(function HistoryRow({
   return (
     <View style={styles.row}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View {...rowProps} style={[styles.fill, slideStyle]}>
+        <Animated.View style={[styles.fill, slideStyle]}>
           <Card
             testID="history-entry"
             label={`${words}. ${time}`}

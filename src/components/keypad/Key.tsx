@@ -1,14 +1,12 @@
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, type PointerEvent, type View } from 'react-native';
 
-import { AfterFirstFrame } from '@/components/AfterFirstFrame';
-import { Touchable } from '@/components/Touchable';
-import type { KeyHighlight } from '@/hooks/useKeyHighlight';
+import { LargeTarget } from '@/components/LargeTarget';
 import { faceOf, paint, radius, useLook } from '@/theme';
 import type { Size } from '@/types/geometry';
 import type { HighlightLevel } from '@/types/settings';
 
-import { KeyHighlightLayer } from './KeyHighlightLayer';
+import { KeyHighlightLayer, type KeyHighlight } from './KeyHighlightLayer';
 import { KeyLabel } from './KeyLabel';
 import type { KeypadController } from './keypadController';
 import type { KeySpec } from './keySpec';
@@ -25,7 +23,7 @@ interface KeyProps<Action> {
 const MOUSE = 'mouse';
 
 // This trait gives VoiceOver users touch typing; elsewhere it would hide that keys are buttons.
-const ROLE = Platform.select({ ios: { role: null, accessibilityRole: 'keyboardkey' } as const });
+const ROLE = Platform.OS === 'ios' ? 'keyboardkey' : 'button';
 
 function KeyView<Action>(props: KeyProps<Action>): ReactElement {
   const { spec, controller, size, level, isPending, testID } = props;
@@ -52,35 +50,32 @@ function KeyView<Action>(props: KeyProps<Action>): ReactElement {
   const isRound = !isPending && (spec.kind === 'operator' || spec.kind === 'primary');
   const borderRadius = isRound ? Math.min(size.width, size.height) / 2 : radius.large;
   return (
-    <Touchable
-      {...ROLE}
+    <LargeTarget
+      accessibilityRole={ROLE}
       ref={control}
       testID={testID}
       label={spec.label}
-      hasOwnHighlight
       accessibilityState={{ selected: isPending }}
       aria-current={isPending || undefined}
       // VoiceOver reads an action's name, and TalkBack its label.
       accessibilityActions={spec.held && [{ name: spec.held.label, label: spec.held.label }]}
       onAccessibilityAction={spec.held && (() => enter(spec, true))}
       onPress={click}
+      // Or VoiceOver and Switch Control would send a touch, and be filtered like a finger.
+      onAccessibilityTap={() => enter(spec)}
       onPointerDown={landMouse}
       onPointerLeave={() => tracker.cancel(MOUSE)}
       style={[styles.key, size, paint(face), { borderRadius }]}
     >
-      <AfterFirstFrame>
-        {() => (
-          <KeyHighlightLayer
-            ref={highlight}
-            testID={`highlight-${testID}`}
-            face={face}
-            level={level}
-            borderRadius={borderRadius}
-          />
-        )}
-      </AfterFirstFrame>
+      <KeyHighlightLayer
+        ref={highlight}
+        testID={`highlight-${testID}`}
+        face={face}
+        level={level}
+        borderRadius={borderRadius}
+      />
       <KeyLabel spec={spec} keySize={size} color={face.ink} />
-    </Touchable>
+    </LargeTarget>
   );
 }
 

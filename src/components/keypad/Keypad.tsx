@@ -1,17 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { giveKeyFeedback, type KeypadActions } from '@/hooks/keyResponse';
+import { useHands } from '@/hooks/useHands';
 import { useHardwareKeyboard } from '@/hooks/useHardwareKeyboard';
 import { useKeypadTouches } from '@/hooks/useKeypadTouches';
-import { readHardwareKey } from '@/services/keyboard';
 import type { KeypadLayout } from '@/services/layout';
 import { useStore } from '@/store';
+import { showRefusal } from '@/store/feedback';
+import type { KeypadActions } from '@/store/keypadActions';
 import { useLook } from '@/theme';
 
 import { Key } from './Key';
 import { createKeypadController } from './keypadController';
+import { createKeypadKeyboard } from './keypadKeyboard';
 import type { KeyRows } from './keySpec';
 
 interface KeypadProps<Action> {
@@ -37,24 +39,19 @@ function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
   const { numberFormat } = useLook();
   const level = useStore(({ settings }) => settings.highlightIntensity);
   const isBehindDialog = useStore(({ question }) => question !== null);
-  const isActive = useIsFocused() && !isBehindDialog;
+  const isInView = useIsFocused();
+  const isActive = isInView && !isBehindDialog;
   const view = useRef<View>(null);
-  const controller = useMemo(() => createKeypadController(actions, view), [actions]);
-
-  const takeHardwareKey = useCallback(
-    (name: string, isRepeat: boolean): boolean => {
-      const meaning = readHardwareKey(name, numberFormat);
-      const key = rows.flat().find(({ action }) => action === meaning);
-      const isRefused = typeof meaning === 'object';
-      if (!isRepeat && isRefused) giveKeyFeedback(meaning);
-      if (!isRepeat && key) controller.enter(key);
-      return isRefused || key !== undefined;
-    },
-    [controller, numberFormat, rows]
+  const hands = useHands();
+  const controller = useMemo(() => createKeypadController(actions, hands), [actions, hands]);
+  const keyboard = useMemo(
+    () => createKeypadKeyboard({ rows, actions, controller, format: numberFormat }),
+    [rows, actions, controller, numberFormat]
   );
 
-  useKeypadTouches(isActive, controller.tracker, { view, rows, gap });
-  useHardwareKeyboard(isActive, takeHardwareKey);
+  useKeypadTouches(isActive, controller, { view, rows, gap });
+  useHardwareKeyboard(isActive, keyboard);
+  useEffect(() => (isInView ? () => showRefusal(null) : undefined), [isInView]);
 
   return (
     <View {...HOLD_TOUCHES} ref={view} collapsable={false} style={[styles.keypad, { gap }]}>

@@ -1,13 +1,19 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
-import { giveKeyFeedback, type KeypadActions } from '@/hooks/keyResponse';
-import type { KeyHighlight } from '@/hooks/useKeyHighlight';
+import type { Hands } from '@/hooks/useHands';
 import { LONG_PRESS_MS } from '@/services/settings';
-import { afterDisplay } from '@/services/timing';
-import { createPressTracker, notePress, type PressTracker } from '@/services/touch';
+import {
+  createPressTracker,
+  type Finger,
+  type PointerId,
+  type PressTracker,
+} from '@/services/touch';
 import { useStore } from '@/store';
+import { giveFeedback, type PressOutcome } from '@/store/feedback';
+import type { KeypadActions } from '@/store/keypadActions';
 
+import type { KeyHighlight } from './KeyHighlightLayer';
 import type { KeySpec } from './keySpec';
 
 interface MountedKey {
@@ -19,35 +25,48 @@ interface MountedKey {
 export interface KeypadController<Action> {
   readonly mountedKeys: Map<Action, MountedKey>;
   readonly tracker: PressTracker<KeySpec<Action>>;
+  readonly landFinger: (id: PointerId, key: KeySpec<Action>, finger: Finger) => void;
   readonly enter: (key: KeySpec<Action>, isHeld?: boolean) => void;
+  /** Gives the feedback for an outcome, on its key if it has one. */
+  readonly respond: (outcome: PressOutcome, key?: KeySpec<Action>) => void;
 }
+
+// Not spoken, which would cut off the words of the tap that counted.
+const REPEATED_TAP: PressOutcome = { refusal: 'Repeated tap ignored' };
 
 export function createKeypadController<Action>(
   actions: KeypadActions<Action>,
-  keypad: object
+  { guard, focusReturn }: Hands
 ): KeypadController<Action> {
   const mountedKeys = new Map<Action, MountedKey>();
-  const highlightOn = (action: Action): KeyHighlight | null | undefined =>
+  const highlightOn = ({ action }: KeySpec<Action>): KeyHighlight | null | undefined =>
     mountedKeys.get(action)?.highlight.current;
 
-  function enter({ action, held }: KeySpec<Action>, isHeld = false): void {
-    const response = actions.press(isHeld && held ? held.action : action);
-    afterDisplay(() => {
-      highlightOn(action)?.flash(response.refusal !== undefined);
-      giveKeyFeedback(response);
-    });
+  function respond(outcome: PressOutcome, key?: KeySpec<Action>): void {
+    giveFeedback(outcome, key && highlightOn(key)?.flash);
+  }
+
+  function enter(key: KeySpec<Action>, isHeld = false): void {
+    const control = mountedKeys.get(key.action)?.control;
+    if (control) focusReturn.notePressed(control);
+    respond(actions.press(isHeld && key.held ? key.held.action : key.action), key);
   }
 
   const tracker = createPressTracker<KeySpec<Action>>({
     holdMs: ({ held }) => (held ? LONG_PRESS_MS[useStore.getState().settings.longPress] : null),
-    onLand: ({ action }) => highlightOn(action)?.show(actions.wouldRefuse(action)),
-    onCancel: ({ action }) => highlightOn(action)?.hide(),
-    onPress: (key, isHeld, point) => {
-      const control = mountedKeys.get(key.action)?.control;
-      if (control && point) notePress({ owner: keypad, control, point });
+    onOver: (key) => highlightOn(key)?.show(actions.wouldRefuse(key.action)),
+    onOff: (key) => highlightOn(key)?.hide(),
+    onPress: (key, isHeld, finger) => {
+      if (finger) guard.noteCounted(finger);
       enter(key, isHeld);
     },
   });
 
-  return { mountedKeys, tracker, enter };
+  function landFinger(id: PointerId, key: KeySpec<Action>, finger: Finger): void {
+    const { repeatGuardMs } = useStore.getState().settings;
+    if (guard.isRepeat(finger, repeatGuardMs)) respond(REPEATED_TAP, key);
+    else if (!guard.isBounce(finger, repeatGuardMs)) tracker.land(id, key, finger);
+  }
+
+  return { mountedKeys, tracker, landFinger, enter, respond };
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { ScaledText } from '@/components/ScaledText';
+import { announcements } from '@/services/announcements';
 import { announce } from '@/services/feedback';
 import { SMALLEST_TARGET } from '@/services/layout';
 import type { SettingRange } from '@/services/settings';
@@ -53,7 +54,8 @@ export function RangeSetting({ name, range }: RangeSettingProps): ReactElement {
   }
 
   const step = (by: number): number => moveTo(positionOf(useStore.getState().settings[name]) + by);
-  const stepAndSay = (by: number): void => announce(valueInWords(name, step(by)));
+  const stepAndSay = (by: number): void =>
+    announce(announcements.settingValue(valueInWords(name, step(by))));
 
   function onKeyDown(event: KeyboardEvent): void {
     const by = ARROW_STEPS[event.key];

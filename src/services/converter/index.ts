@@ -3,7 +3,6 @@ import { currencyOf } from '@/services/currencies';
 import {
   Decimal20,
   EMPTY_ENTRY,
-  inWords,
   operate,
   rangeProblem,
   SCIENTIFIC_FROM_EXPONENT,
@@ -11,13 +10,10 @@ import {
   toFixedText,
   valueOfEntry,
   valueOfText,
-  withRoundingMark,
   withTrueMinus,
-  writeEntry,
   writeValue,
   type Entry,
   type ExactValue,
-  type NumberFormat,
   type WrittenNumber,
 } from '@/services/numbers';
 import type { RateSnapshot } from '@/services/rates';
@@ -89,18 +85,4 @@ export function writeRateLine(pair: CurrencyPair, rates: Rates): string {
   const exponent = toDecimal(rate).toSignificantDigits(RATE_DIGITS).e;
   const places = Math.max(RATE_DIGITS, RATE_DIGITS - 1 - exponent);
   return `1 ${pair.fromCode} = ${toFixedText(rate, places)} ${pair.toCode}`;
-}
-
-export function describeConversion(
-  state: ConverterState,
-  rates: Rates,
-  format: NumberFormat
-): string {
-  const say = (number: WrittenNumber, code: string): string =>
-    `${inWords(withRoundingMark(number), format)} ${currencyOf(code).name}`;
-  const amount = say(writeEntry(state.amount), state.fromCode);
-  const result = convert(state, rates);
-  return result.decimalText
-    ? `${amount} is ${say(result, state.toCode)}`
-    : `${amount}, ${result.text}`;
 }

@@ -1,5 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
+import { logFailure } from '@/services/log';
 import type { HapticLevel } from '@/types/settings';
 
 const IMPACTS = {
@@ -8,11 +9,6 @@ const IMPACTS = {
   strong: ImpactFeedbackStyle.Heavy,
 };
 
-export async function giveHaptic(level: HapticLevel, isRefused: boolean): Promise<void> {
-  if (level === 'off') return;
-  try {
-    await impactAsync(IMPACTS[isRefused ? 'gentle' : level]);
-  } catch {
-    // The key has already counted, and a device without a motor is no fault of the user's.
-  }
+export function giveHaptic(level: HapticLevel, isRefused: boolean): void {
+  if (level !== 'off') impactAsync(IMPACTS[isRefused ? 'gentle' : level]).catch(logFailure);
 }

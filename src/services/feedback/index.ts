@@ -1,3 +1,5 @@
 export * from './haptics';
 export * from './keyClick';
-export * from './screenReader';
+export { connectScreenReader, moveFocusTo } from './screenReader';
+export * from './speech';
+export { loadVoice } from './voice';

@@ -1,5 +1,6 @@
+export * from './focusReturn';
 export * from './geometry';
-export * from './lastPress';
 export * from './pageRect';
 export * from './pressTracker';
+export * from './tapGuard';
 export * from './touchRelay';

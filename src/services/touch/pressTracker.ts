@@ -1,19 +1,27 @@
 import type { Point, Rect } from '@/types/geometry';
 
-import { contains, distance } from './geometry';
+import { isStillOn } from './geometry';
+import type { Tap } from './tapGuard';
 
 export type PointerId = number | string;
+
+/** A finger as it landed, and its key's share of the keypad. A mouse has none. */
+export interface Finger extends Tap {
+  readonly cell: Rect;
+}
 
 export interface PressHandlers<Key> {
   /** How long the key must be held for its second action; null if it has none. */
   holdMs: (key: Key) => number | null;
-  onLand: (key: Key) => void;
-  onCancel: (key: Key) => void;
-  onPress: (key: Key, isHeld: boolean, point?: Point) => void;
+  /** The pointer has landed on the key, or come back to it. */
+  onOver: (key: Key) => void;
+  /** The pointer has left the key, or was not a press after all. */
+  onOff: (key: Key) => void;
+  onPress: (key: Key, isHeld: boolean, finger?: Finger) => void;
 }
 
 export interface PressTracker<Key> {
-  land: (id: PointerId, key: Key, place?: Place) => void;
+  land: (id: PointerId, key: Key, finger?: Finger) => void;
   move: (id: PointerId, point: Point) => void;
   lift: (id: PointerId) => void;
   cancel: (id: PointerId) => void;
@@ -21,22 +29,14 @@ export interface PressTracker<Key> {
   keyUnder: (id: PointerId) => Key | undefined;
 }
 
-/** Where a finger landed, and the key's share of the keypad. */
-interface Place {
-  readonly point: Point;
-  readonly cell: Rect;
-}
-
 interface Press<Key> {
   readonly key: Key;
-  readonly place?: Place;
+  readonly finger?: Finger;
   readonly landedAt: number;
+  state: 'over' | 'off' | 'settled';
   holdTimer?: ReturnType<typeof setTimeout>;
-  isSettled: boolean;
 }
 
-/** A finger may shake this far from where it landed, even past the edge of its key. */
-export const TREMOR_DISTANCE = 30;
 /** A finger that was down this long before the next one landed is resting, not typing. */
 const RESTING_MS = 1000;
 
@@ -45,45 +45,58 @@ export function createPressTracker<Key>(handlers: PressHandlers<Key>): PressTrac
   // A Map keeps its entries in the order that the fingers landed.
   const presses = new Map<PointerId, Press<Key>>();
 
-  function settle(press: Press<Key>, outcome: 'tapped' | 'held' | 'cancelled'): void {
-    if (press.isSettled) return;
-    press.isSettled = true;
-    clearTimeout(press.holdTimer);
-    if (outcome === 'cancelled') handlers.onCancel(press.key);
-    else handlers.onPress(press.key, outcome === 'held', press.place?.point);
+  function arrive(press: Press<Key>): void {
+    press.state = 'over';
+    const holdMs = handlers.holdMs(press.key);
+    if (holdMs !== null) press.holdTimer = setTimeout(() => count(press, true), holdMs);
+    handlers.onOver(press.key);
   }
 
-  function count(press: Press<Key>, outcome: 'tapped' | 'held'): void {
+  function leave(press: Press<Key>, state: 'off' | 'settled'): void {
+    clearTimeout(press.holdTimer);
+    if (press.state === 'over') handlers.onOff(press.key);
+    press.state = state;
+  }
+
+  function enter(press: Press<Key>, isHeld: boolean): void {
+    if (press.state !== 'over') return leave(press, 'settled');
+    clearTimeout(press.holdTimer);
+    press.state = 'settled';
+    handlers.onPress(press.key, isHeld, press.finger);
+  }
+
+  function count(press: Press<Key>, isHeld: boolean): void {
     for (const earlier of presses.values()) {
       if (earlier === press) break;
-      settle(earlier, press.landedAt - earlier.landedAt < RESTING_MS ? 'tapped' : 'cancelled');
+      if (press.landedAt - earlier.landedAt < RESTING_MS) enter(earlier, false);
+      else leave(earlier, 'settled');
     }
-    settle(press, outcome);
+    enter(press, isHeld);
   }
 
   function cancel(id: PointerId): void {
     const press = presses.get(id);
     presses.delete(id);
-    if (press) settle(press, 'cancelled');
+    if (press) leave(press, 'settled');
   }
 
   return {
-    land(id, key, place) {
+    land(id, key, finger) {
       cancel(id);
-      const press: Press<Key> = { key, place, landedAt: Date.now(), isSettled: false };
-      const holdMs = handlers.holdMs(key);
-      if (holdMs !== null) press.holdTimer = setTimeout(() => count(press, 'held'), holdMs);
+      const press: Press<Key> = { key, finger, landedAt: Date.now(), state: 'off' };
       presses.set(id, press);
-      handlers.onLand(key);
+      arrive(press);
     },
     move(id, point) {
-      const place = presses.get(id)?.place;
-      if (!place || contains(place.cell, point)) return;
-      if (distance(place.point, point) > TREMOR_DISTANCE) cancel(id);
+      const press = presses.get(id);
+      if (!press?.finger) return;
+      const isOver = isStillOn(press.finger.cell, press.finger.point, point);
+      if (isOver && press.state === 'off') arrive(press);
+      if (!isOver && press.state === 'over') leave(press, 'off');
     },
     lift(id) {
       const press = presses.get(id);
-      if (press && !press.isSettled) count(press, 'tapped');
+      if (press?.state === 'over') count(press, false);
       presses.delete(id);
     },
     cancel,

@@ -1,0 +1,132 @@
+import { expect, test } from './support/app';
+import { handOn } from './support/hand';
+
+test.use({ hasTouch: true });
+
+test('overlapping, slow, drifting, sliding and resting fingers', async ({ app, page }) => {
+  await app.open();
+  const { land, move, lift } = await handOn(page);
+  await land(0, 'key-1');
+  await land(1, 'key-2');
+  await lift(1);
+  await lift(0);
+  await app.shows('calc-display', '12');
+
+  await land(0, 'key-7');
+  await expect(app.get('highlight-key-7')).toHaveCSS('opacity', '1');
+  await move(0, 30);
+  await page.waitForTimeout(1500);
+  await lift(0);
+  await land(0, 'key-4');
+  await move(0, 100);
+  await lift(0);
+  await land(0, 'calc-display');
+  await land(1, 'key-9');
+  await lift(1);
+  await app.shows('calc-display', '1,279');
+  await lift(0);
+
+  await land(0, 'key-backspace');
+  await move(0, 20);
+  await app.shows('calc-display', '0');
+  await lift(0);
+});
+
+test('a long press or a swipe on a history row offers Delete', async ({ app, page }) => {
+  await app.open();
+  await app.type('1+1=');
+  await app.click('open-history');
+  await app.get('history-entry').click({ trial: true });
+  const { land, move, lift } = await handOn(page);
+  await land(0, 'history-entry');
+  await app.shows('dialog-confirm', 'Delete');
+  await lift(0);
+  await app.click('dialog-cancel');
+  await land(0, 'history-entry');
+  for (const by of [-40, -40, -40]) await move(0, by);
+  await lift(0);
+  await app.click('dialog-confirm');
+  await app.shows('history-entry', []);
+});
+
+test('a finger keeps its key when the window shrinks, or when it strays and comes back', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.type('12+34');
+  const { land, move, lift } = await handOn(page);
+  await land(0, 'key-5');
+  await page.setViewportSize({ width: 390, height: 780 });
+  await expect.poll(async () => (await app.get('key-0').boundingBox()).y).toBeLessThan(660);
+  await lift(0);
+  await app.shows('calc-expression', '12 + 345');
+
+  await land(0, 'key-4');
+  for (const by of [95, -95]) await move(0, by);
+  await lift(0);
+  await app.shows('calc-expression', '12 + 3,454');
+});
+
+test('a double tap does not type on the screen that the first tap brings', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.type('250');
+  const { tapTwice } = await handOn(page);
+  await tapTwice('key-convert', 300);
+  await app.shows('converter-amount', '250');
+
+  await tapTwice('converter-swap', 120);
+  await expect(app.get('from-currency')).toContainText('EUR');
+});
+
+test('a double tap or a double click flips a switch once', async ({ app, page }) => {
+  await app.open();
+  await app.click('tab-settings');
+  await app.get('confirmClear').scrollIntoViewIfNeeded();
+  await (await handOn(page)).tapTwice('confirmClear', 120);
+  await app.get('confirmSwap').dblclick();
+  await expect(app.get('confirmClear')).toBeChecked();
+  await expect(app.get('confirmSwap')).toBeChecked();
+});
+
+for (const [way, drift] of [
+  ['sideways', [20, 0]],
+  ['upwards', [0, -20]],
+]) {
+  test(`a tap on a History row counts when it drifts ${way}`, async ({ app, page }) => {
+    await app.open({ longPress: 'very_slow' });
+    await page.keyboard.type('1+1='.repeat(12) + '6*7=9');
+    await app.click('open-history');
+    const { land, move, lift } = await handOn(page);
+    await land(0, 'history-entry');
+    await move(0, ...drift);
+    await lift(0);
+    await app.shows('calc-display', '42');
+  });
+}
+
+test('a finger that scrolls away and back presses nothing, and a slow one presses', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.click('tab-settings');
+  await app.get('confirmClear').scrollIntoViewIfNeeded();
+  await page.waitForTimeout(300);
+  const { land, move, lift } = await handOn(page);
+  await land(0, 'confirmClear');
+  for (const by of [40, 40, 40, -40, -40, -40]) await move(0, 0, by);
+  await lift(0);
+  await page.waitForTimeout(1000);
+  await expect(app.get('confirmClear')).not.toBeChecked();
+
+  await app.get('confirmClear').scrollIntoViewIfNeeded();
+  await page.waitForTimeout(300);
+  await land(0, 'confirmClear');
+  await page.waitForTimeout(1500);
+  await lift(0);
+  await expect(app.get('confirmClear')).toBeChecked();
+});

@@ -1,0 +1,2 @@
+export type { Announcement } from './announcement';
+export { announcements } from './catalogue';
