@@ -7,7 +7,7 @@ import { useStore } from '@/store';
 /** Refreshes rates that are due: at launch, on return to the app, and when the signal is back. */
 export function useRateRefresh(): void {
   useEffect(() => {
-    const { setOffline, refreshRates } = useStore.getState();
+    const { setOffline, refreshRates, refreshRatesAnew, placeRefreshFailure } = useStore.getState();
     // Before any listener, or NetInfo starts pinging a server of its own.
     NetInfo.configure({ reachabilityShouldRun: () => false });
 
@@ -16,7 +16,7 @@ export function useRateRefresh(): void {
     const stopListening = NetInfo.addEventListener(({ isConnected }) => {
       const isOnline = isConnected !== false;
       setOffline(!isOnline);
-      if (isOnline && !wasOnline) void refreshRates('automatic');
+      if (isOnline && !wasOnline) void refreshRatesAnew();
       wasOnline = isOnline;
     });
 
@@ -25,7 +25,12 @@ export function useRateRefresh(): void {
       if (status === 'active') void NetInfo.refresh().then(() => refreshRates('automatic'));
     });
 
+    const stopFollowingScreen = useStore.subscribe(({ screen }, before) => {
+      if (screen !== before.screen) placeRefreshFailure();
+    });
+
     return () => {
+      stopFollowingScreen();
       stopListening();
       returning.remove();
     };

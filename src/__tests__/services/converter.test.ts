@@ -27,9 +27,9 @@ test.each([
   expect(convert(state, RATES).text).toBe(text);
 });
 
-test('an absurd rate gives a message, not Infinity', () => {
-  const state = { ...DEFAULT_CONVERTER, amount: typed('5') };
-  expect(convert(state, { USD: 1, EUR: 1e308 })).toMatchObject({
+test('a result past the calculator’s range gives its message', () => {
+  const state = { ...DEFAULT_CONVERTER, toCode: 'JPY', amount: typed('1'.padEnd(100, '0')) };
+  expect(convert(state, RATES)).toMatchObject({
     text: 'Number too large',
     decimalText: null,
   });

@@ -1,24 +1,16 @@
-import { createServer } from 'node:http';
-
 import { frankfurterSource } from '@/services/rates/frankfurter';
 
+import { loopbackProvider } from '../support/loopbackProvider';
 import { providerReply } from '../support/providerReply';
 
 const GOOD = providerReply({}, '2026-10-16');
 const row = (quote, rate, fields) => ({ date: '2026-10-16', base: 'USD', quote, rate, ...fields });
 
-let respond;
-const server = createServer((request, response) => respond(response, request));
-beforeAll(() => new Promise((resolve) => server.listen(0, '127.0.0.1', resolve)));
-afterAll(() => {
-  server.closeAllConnections();
-  server.close();
-});
+const provider = loopbackProvider();
 
 function fetchFrom(handler, timeoutMs) {
-  respond = handler;
-  const url = `http://127.0.0.1:${server.address().port}/v2/rates?base=USD`;
-  return frankfurterSource(url, timeoutMs).fetchLatest();
+  provider.respond = handler;
+  return frankfurterSource(provider.url, timeoutMs).fetchLatest();
 }
 
 const text =
@@ -27,28 +19,42 @@ const text =
     response.writeHead(status).end(body);
 const json = (body, status) => text(JSON.stringify(body), status);
 
-test('a plain GET gives a snapshot of the newest date', async () => {
-  let seen;
-  const snapshot = await fetchFrom((response, request) => {
-    seen = request;
-    json([row('KPW', 130, { date: '2026-10-17' }), ...GOOD])(response);
-  });
-  expect([seen.method, seen.url, seen.headers.cookie]).toEqual([
+const seconds = (day) => Date.parse(day) / 1000;
+
+test('a plain GET that no cache may answer gives each rate with its date', async () => {
+  const snapshot = await fetchFrom(json([row('KPW', 130, { date: '2026-10-03' }), ...GOOD]));
+  const { method, url, headers } = provider.requests[0];
+  expect([method, url, headers.cookie, headers['cache-control']]).toEqual([
     'GET',
     '/v2/rates?base=USD',
     undefined,
+    'no-cache',
   ]);
   expect(snapshot).toMatchObject({
     base: 'USD',
     source: 'network',
-    timestamp: Date.parse('2026-10-17T00:00Z') / 1000,
+    timestamp: seconds('2026-10-16'),
     rates: { USD: 1, EUR: 0.92, KPW: 130 },
+    dates: { EUR: seconds('2026-10-16'), KPW: seconds('2026-10-03') },
   });
 });
 
-test('a date still to come is capped at now', async () => {
-  const { timestamp, fetchedAt } = await fetchFrom(json(providerReply({}, '2999-01-01')));
-  expect(timestamp).toBe(Math.floor(Date.parse(fetchedAt) / 1000));
+test.each([
+  ['2026-10-17', seconds('2026-10-16')],
+  ['2026-10-18', seconds('2026-10-16')],
+  ['2026-10-19', undefined],
+  ['2099-01-01', undefined],
+])('a row of %s in a reply of 2026-10-16 is dated %s', async (date, expected) => {
+  const { rates, dates, timestamp } = await fetchFrom(json([row('KPW', 130, { date }), ...GOOD]));
+  expect([rates.KPW, dates.KPW]).toEqual([expected && 130, expected]);
+  expect(timestamp).toBe(seconds('2026-10-16'));
+});
+
+test.each([1e-6, 1e12])('a rate of %d is within the limits', async (rate) => {
+  await expect(fetchFrom(json([...GOOD, row('KPW', rate)]))).resolves.toHaveProperty(
+    'rates.KPW',
+    rate
+  );
 });
 
 test.each([[[]], [[row('USD', 3)]]])('USD is 1 whatever its row says: %j', async (usdRows) => {
@@ -60,7 +66,7 @@ test.each([[[]], [[row('USD', 3)]]])('USD is 1 whatever its row says: %j', async
 
 test('bad rows and unlisted currencies are left out, dates and all', async () => {
   const bad = [
-    ...[0, -1, '2', null].map((rate) => row('KPW', rate)),
+    ...[0, -1, 9e-7, 1.1e12, 1e308, '2', null].map((rate) => row('KPW', rate)),
     row('SYP', 2, { date: '2026-02-31' }),
     row('XAU', 0.0002, { date: '2026-10-20' }),
     row('__proto__', 1),
@@ -89,6 +95,7 @@ test.each([
   ['an object', json({ rates: {} }), /Expected array/],
   ['another base', json([...GOOD, row('GBP', 1, { base: 'EUR' })]), /Another base/],
   ['over 1 MB', text(JSON.stringify(GOOD).padEnd(1_000_001)), /too large/],
+  ['over 1 MB in fewer characters', json([...GOOD, '€'.repeat(340_000)]), /too large/],
   ['a dropped connection', (response) => response.destroy(), /fetch failed/],
 ])('%s fails', async (_, handler, reason) => {
   await expect(fetchFrom(handler)).rejects.toThrow(reason);

@@ -1,13 +1,35 @@
 import { device as mockDevice } from './device';
 
-jest.mock('@react-native-async-storage/async-storage', () => ({
-  async getItem(key) {
-    if (mockDevice.unreadable.has(key)) throw new Error('Read failed');
-    return mockDevice.stored.get(key) ?? null;
-  },
-  async setItem(key, value) {
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const ANDROID_LARGEST_READ = 2 * 1024 * 1024;
+
+  function record(key) {
     if (mockDevice.isDiskFull) throw new Error('Disk full');
     mockDevice.writes.push(key);
-    mockDevice.stored.set(key, value);
-  },
-}));
+  }
+
+  return {
+    getAllKeys: async () => [...mockDevice.stored.keys()],
+    async getItem(key) {
+      const value = mockDevice.stored.get(key) ?? null;
+      const isTooBig = Buffer.byteLength(value ?? '') > ANDROID_LARGEST_READ;
+      if (isTooBig || mockDevice.unreadable.has(key)) throw new Error('Read failed');
+      return value;
+    },
+    async setItem(key, value) {
+      record(key);
+      mockDevice.stored.set(key, value);
+      mockDevice.unreadable.delete(key);
+    },
+    async removeItem(key) {
+      record(key);
+      mockDevice.stored.delete(key);
+    },
+  };
+});
+
+// Tests cause failures on purpose, and `logFailure` reports each. Other warnings still show.
+const { warn } = console;
+console.warn = jest.fn((...parts) => {
+  if (typeof parts[0] === 'string') warn(...parts);
+});

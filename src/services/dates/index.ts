@@ -12,3 +12,9 @@ export function localTime(isoTime: string): string {
 export function utcTime(unixSeconds: number): string {
   return `${dayjs.unix(unixSeconds).utc().format(DATE_AND_TIME)} UTC`;
 }
+
+export const DAY_SECONDS = 24 * 3600;
+
+export function startOfUtcDay(unixSeconds: number): number {
+  return Math.floor(unixSeconds / DAY_SECONDS) * DAY_SECONDS;
+}

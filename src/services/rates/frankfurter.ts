@@ -1,12 +1,19 @@
 import { z } from 'zod/v3';
 
+import { DAY_SECONDS } from '@/services/dates';
+
+import { REVALIDATION } from './revalidation';
 import { isUsableRate, snapshotSchema, type RateSnapshot, type RateSource } from './snapshot';
 
 const CUT_OFF_MS = 10_000;
-const LARGEST_REPLY = 1_000_000;
+const LARGEST_REPLY_BYTES = 1_000_000;
+const FURTHEST_AHEAD_SECONDS = 2 * DAY_SECONDS;
 
 const rowSchema = z.object({
-  date: z.string().date(),
+  date: z
+    .string()
+    .date()
+    .transform((day) => Date.parse(day) / 1000),
   base: z.literal('USD'),
   quote: z.string(),
   rate: z.number(),
@@ -17,41 +24,60 @@ const replySchema = z
   .refine((rows) => !rows.some((row) => otherBaseSchema.safeParse(row).success), 'Another base');
 
 function snapshotOf(reply: unknown, now: Date): RateSnapshot {
-  const rows = replySchema
+  const usable = replySchema
     .parse(reply)
     .flatMap((row) => rowSchema.safeParse(row).data ?? [])
     .filter(({ quote, rate }) => isUsableRate(quote, rate))
-    .sort((one, other) => Date.parse(one.date) - Date.parse(other.date));
+    .sort((one, other) => one.date - other.date);
 
-  // Some central banks publish tomorrow's rate today.
-  const newest = Math.min(Date.parse(rows.at(-1)?.date ?? ''), now.getTime());
+  // The clock may be wrong, so the median stands for today. Some central banks publish tomorrow's
+  // rate, which under its own date would keep out the replies that follow.
+  const median = usable[Math.floor((usable.length - 1) / 2)]?.date ?? 0;
+  const rows = usable.filter(({ date }) => date <= median + FURTHEST_AHEAD_SECONDS);
   return snapshotSchema.parse({
     base: 'USD',
-    timestamp: Math.floor(newest / 1000),
+    timestamp: median,
     rates: Object.fromEntries(rows.map(({ quote, rate }) => [quote, rate])),
+    dates: Object.fromEntries(rows.map(({ quote, date }) => [quote, Math.min(date, median)])),
     fetchedAt: now.toISOString(),
     source: 'network',
   });
 }
 
 async function download(url: string, signal: AbortSignal): Promise<string> {
-  // No `cache` option: React Native would turn it into a query parameter, which gets a 422.
-  const response = await fetch(url, { signal, credentials: 'omit', referrerPolicy: 'no-referrer' });
+  const response = await fetch(url, {
+    ...REVALIDATION,
+    signal,
+    credentials: 'omit',
+    referrerPolicy: 'no-referrer',
+  });
   if (response.status !== 200) throw new Error(`Status ${response.status}`);
   const body = await response.text();
-  if (body.length > LARGEST_REPLY) throw new Error('Reply too large');
+  if (new TextEncoder().encode(body).length > LARGEST_REPLY_BYTES) {
+    throw new Error('Reply too large');
+  }
   return body;
+}
+
+// On Android, `expo/fetch` does not reject `text()` on an abort, so the wait must end here.
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('The request was aborted')))
+  );
 }
 
 /** The Frankfurter v2 API. `url` must ask for USD as the base. */
 export function frankfurterSource(url: string, timeoutMs = CUT_OFF_MS): RateSource {
   return {
-    async fetchLatest() {
-      // React Native has no AbortSignal.timeout.
+    async fetchLatest(callerSignal) {
+      // A timer of our own, which covers the body too and is cleared once that is read.
       const controller = new AbortController();
+      const { signal } = controller;
       const timer = setTimeout(() => controller.abort(), timeoutMs);
+      callerSignal?.addEventListener('abort', () => controller.abort());
       try {
-        return snapshotOf(JSON.parse(await download(url, controller.signal)), new Date());
+        const body = await Promise.race([rejectOnAbort(signal), download(url, signal)]);
+        return snapshotOf(JSON.parse(body), new Date());
       } finally {
         clearTimeout(timer);
       }

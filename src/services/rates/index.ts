@@ -4,6 +4,7 @@ import bundledRates from '../../../assets/bundled-rates.json';
 import { frankfurterSource } from './frankfurter';
 import type { RateSnapshot, RateSource } from './snapshot';
 
+export * from './merge';
 export * from './snapshot';
 
 /** Validated by the script that writes it. */

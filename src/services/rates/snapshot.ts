@@ -1,33 +1,42 @@
 import { z } from 'zod/v3';
 
 import { isCurrencyCode } from '@/services/currencies';
+import { DAY_SECONDS, startOfUtcDay } from '@/services/dates';
 
 export interface RateSnapshot {
   readonly base: 'USD';
-  /** When the rates were set, in Unix seconds. */
+  /** The date of the newest rate, in Unix seconds. */
   readonly timestamp: number;
   readonly rates: Readonly<Record<string, number>>;
+  /** Each rate's own date, in Unix seconds. A rate that has none is as of `timestamp`. */
+  readonly dates?: Readonly<Record<string, number>>;
   readonly fetchedAt: string;
   readonly source: 'bundled' | 'network';
 }
 
 export interface RateSource {
-  fetchLatest: () => Promise<RateSnapshot>;
+  /** `signal` gives the request up. */
+  fetchLatest: (signal?: AbortSignal) => Promise<RateSnapshot>;
 }
 
 const TOO_FEW_RATES = 90;
-const HOUR_MS = 3_600_000;
-const REFRESH_AFTER_MS = 6 * HOUR_MS;
-const STALE_AFTER_MS = 7 * 24 * HOUR_MS;
+const SMALLEST_RATE = 1e-6;
+const LARGEST_RATE = 1e12;
+const REFRESH_AFTER_MS = 6 * 3_600_000;
+const STALE_AFTER_SECONDS = 7 * DAY_SECONDS;
 
+/** USD is left out: it is 1 on any day, so it has neither a rate to read nor a date. */
 export function isUsableRate(code: string, rate: unknown): rate is number {
-  return isCurrencyCode(code) && typeof rate === 'number' && Number.isFinite(rate) && rate > 0;
+  const isInRange = typeof rate === 'number' && rate >= SMALLEST_RATE && rate <= LARGEST_RATE;
+  return isInRange && code !== 'USD' && isCurrencyCode(code);
 }
+
+const dateSchema = z.number().finite();
 
 /** What every snapshot must be, whether fetched, stored or bundled. Drops the unusable rates. */
 export const snapshotSchema = z.object({
   base: z.literal('USD'),
-  timestamp: z.number().positive().finite(),
+  timestamp: dateSchema,
   rates: z
     .record(z.unknown())
     .transform((rates) => {
@@ -35,9 +44,26 @@ export const snapshotSchema = z.object({
       return { ...Object.fromEntries(usable), USD: 1 } as RateSnapshot['rates'];
     })
     .refine((rates) => Object.keys(rates).length > TOO_FEW_RATES, 'Too few rates'),
+  dates: z.record(dateSchema).optional(),
   fetchedAt: z.string().datetime(),
   source: z.enum(['bundled', 'network']),
 });
+
+export function hasDatedRate({ rates }: RateSnapshot, code: string): boolean {
+  return isUsableRate(code, rates[code]);
+}
+
+export function dateOfRate({ dates, timestamp }: RateSnapshot, code: string): number {
+  return dates?.[code] ?? timestamp;
+}
+
+/** The date to show for a conversion: that of its oldest rate, and never one after today. */
+export function dateOfRates(snapshot: RateSnapshot, codes: string[], now: number): number {
+  const dates = codes
+    .filter((code) => hasDatedRate(snapshot, code))
+    .map((code) => dateOfRate(snapshot, code));
+  return Math.min(...dates, snapshot.timestamp, startOfUtcDay(now / 1000));
+}
 
 export function isRefreshDue({ fetchedAt }: RateSnapshot, now: number): boolean {
   const age = now - Date.parse(fetchedAt);
@@ -45,6 +71,6 @@ export function isRefreshDue({ fetchedAt }: RateSnapshot, now: number): boolean 
   return age < 0 || age > REFRESH_AFTER_MS;
 }
 
-export function isStale({ timestamp }: RateSnapshot, now: number): boolean {
-  return now - timestamp * 1000 > STALE_AFTER_MS;
+export function isStale(date: number, now: number): boolean {
+  return now / 1000 - date > STALE_AFTER_SECONDS;
 }

@@ -1,22 +1,22 @@
-import { BUNDLED_SNAPSHOT, snapshotSchema, type RateSnapshot } from '@/services/rates';
+import { DAY_SECONDS, startOfUtcDay } from '@/services/dates';
+import { BUNDLED_SNAPSHOT, mergeRates, snapshotSchema, type RateSnapshot } from '@/services/rates';
 
 import type { StoredItem } from './storedItem';
 
-// A date further ahead than this is damage, and would make every later reply look older.
-const LATEST_AHEAD_SECONDS = 2 * 24 * 3600;
+const YEAR_SECONDS = 365 * DAY_SECONDS;
 
-function isWorthKeeping({ timestamp }: RateSnapshot): boolean {
-  return (
-    timestamp >= BUNDLED_SNAPSHOT.timestamp && timestamp < Date.now() / 1000 + LATEST_AHEAD_SECONDS
-  );
-}
+// Version 1 had one date for all rates, cut back to the moment of the fetch. One far beyond that
+// moment is damage, and would make every later reply look older.
+const versionOneSchema = snapshotSchema
+  .refine(({ timestamp, fetchedAt }) => timestamp < Date.parse(fetchedAt) / 1000 + YEAR_SECONDS)
+  .transform((snapshot) => ({ ...snapshot, timestamp: startOfUtcDay(snapshot.timestamp) }));
 
 export const storedRates: StoredItem<{ snapshot: RateSnapshot }> = {
   key: 'rates',
-  version: 1,
-  decode: (data) => {
-    const stored = snapshotSchema.safeParse(data).data;
-    return { snapshot: stored && isWorthKeeping(stored) ? stored : BUNDLED_SNAPSHOT };
+  version: 2,
+  decode: (data, storedVersion) => {
+    const stored = (storedVersion < 2 ? versionOneSchema : snapshotSchema).safeParse(data).data;
+    return { snapshot: stored ? mergeRates(BUNDLED_SNAPSHOT, stored) : BUNDLED_SNAPSHOT };
   },
   encode: ({ snapshot }) => snapshot,
 };
