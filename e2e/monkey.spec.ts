@@ -8,7 +8,9 @@ const PRESSES = 260;
 async function pressAtRandom({ seed, presses, isDiskFull }) {
   const random = () => (seed = (seed * 48271) % 2147483647) / 2147483647;
   const storedIds = () =>
-    JSON.parse(localStorage.history ?? '{"data":[]}').data.map(({ id }) => id);
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith('history'))
+      .flatMap((key) => JSON.parse(localStorage[key]).data.map(({ id }) => id));
   if (isDiskFull) {
     Storage.prototype.setItem = () => {
       throw new Error('Disk full');

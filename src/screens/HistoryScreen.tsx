@@ -15,6 +15,7 @@ import { useStore } from '@/store';
 export function HistoryScreen(): ReactElement {
   const navigation = useNavigation();
   const history = useStore((state) => state.history);
+  const hasUnreadable = useStore((state) => state.hasUnreadableHistory);
   const askToClearHistory = useStore((state) => state.askToClearHistory);
   const announce = useAnnounce();
 
@@ -38,12 +39,26 @@ export function HistoryScreen(): ReactElement {
           windowSize={7}
           contentContainerStyle={useColumnStyle()}
           ListHeaderComponent={
-            history.length > 0 ? (
-              <ActionButton testID="history-clear" label="Clear all" onPress={askToClearHistory} />
-            ) : null
+            <>
+              {(history.length > 0 || hasUnreadable) && (
+                <ActionButton
+                  testID="history-clear"
+                  label="Clear all"
+                  onPress={askToClearHistory}
+                />
+              )}
+              {hasUnreadable && (
+                <EmptyNote
+                  title={`Couldn't read ${history.length > 0 ? 'some of ' : ''}your history`}
+                  advice="New sums are still kept. Clear all starts a fresh history."
+                />
+              )}
+            </>
           }
           ListEmptyComponent={
-            <EmptyNote title="No calculations yet" advice="Press = and your sum is kept here." />
+            hasUnreadable ? null : (
+              <EmptyNote title="No calculations yet" advice="Press = and your sum is kept here." />
+            )
           }
         />
       </GestureHandlerRootView>

@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { launch, press, restart, textOf, textsOf, type } from '../support/app';
+import { launch, press, restart, spoken, store, textOf, textsOf, type } from '../support/app';
 import { device } from '../support/device';
+import { historyOf } from '../support/historyOf';
 
 test('a tap loads the exact result, also after a restart', async () => {
   await launch();
@@ -62,6 +63,54 @@ test.each([
   expect(textsOf('history-entry')).toHaveLength(2);
 
   await press('nav-back', ...path, 'dialog-confirm');
+  await restart();
+  await press('open-history');
+  expect(screen.getByText('No calculations yet')).toBeVisible();
+});
+
+test.each([
+  ['history-delete', 'Deleted', "Couldn't delete. Try again."],
+  ['history-clear', 'History cleared', "Couldn't clear history. Try again."],
+])('%s says "%s" only once it is true', async (button, done, failed) => {
+  await launch();
+  await type('1+1=');
+  device.isDiskFull = true;
+  await press('open-history', button, 'dialog-confirm');
+  expect([textOf('toast'), textsOf('history-entry').length]).toEqual([failed, 1]);
+  expect(spoken()).not.toContain(done);
+
+  device.isDiskFull = false;
+  await press(button, 'dialog-confirm');
+  expect(textOf('toast')).toBe(done);
+  await restart();
+  await press('open-history');
+  expect(textsOf('history-entry')).toEqual([]);
+});
+
+test.each([
+  ['cannot be read', () => device.unreadable.add('history')],
+  ['is not JSON', () => device.stored.set('history', '{{{')],
+  ['has no sound entry', () => store('history', [{ id: 7 }])],
+  ['is of a newer version', () => device.stored.set('history', '{"version":99,"data":[]}')],
+])('a history that %s says so, takes new sums, and is repaired by Clear all', async (_, spoil) => {
+  store('history', historyOf(2));
+  spoil();
+  const before = device.stored.get('history');
+  await launch();
+  await press('open-history');
+  expect(screen.getByText("Couldn't read your history")).toBeVisible();
+  expect(screen.queryByText('No calculations yet')).toBeNull();
+
+  await press('nav-back');
+  await type('1+1=');
+  await restart();
+  await press('open-history');
+  expect(textsOf('history-entry')).toHaveLength(1);
+  expect(screen.getByText("Couldn't read some of your history")).toBeVisible();
+  expect(device.stored.get('history')).toBe(before);
+
+  await press('history-clear', 'dialog-confirm');
+  expect(screen.getByText('No calculations yet')).toBeVisible();
   await restart();
   await press('open-history');
   expect(screen.getByText('No calculations yet')).toBeVisible();

@@ -22,9 +22,17 @@ const schema = soundMembers<HistoryEntry>(
   (entry) => entry.id
 );
 
-export const storedHistory: StoredItem<{ history: readonly HistoryEntry[] }> = {
-  key: 'history',
-  version: 1,
-  decode: (data) => ({ history: schema.parse(data).slice(0, MAX_HISTORY_ENTRIES) }),
-  encode: ({ history }) => history,
-};
+/** Entries that share a key, newest first. Null where the key holds something that is unreadable. */
+export type HistoryPage = readonly HistoryEntry[] | null;
+
+export function storedHistoryPage(key: string): StoredItem<HistoryPage> {
+  return {
+    key,
+    version: 2,
+    decode: (data) => {
+      const entries = schema.parse(data).slice(0, MAX_HISTORY_ENTRIES);
+      return entries.length > 0 || (Array.isArray(data) && data.length === 0) ? entries : null;
+    },
+    encode: (entries) => entries,
+  };
+}

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod/v3';
 
+import { logFailure } from '@/services/log';
+
 /** One storage key, holding `{ version, data }` as JSON. */
 export interface StoredItem<Value> {
   readonly key: string;
@@ -10,37 +12,48 @@ export interface StoredItem<Value> {
   readonly encode: (value: Value) => unknown;
 }
 
-export interface OpenedItem<Value> {
+export interface Reading<Value> {
   readonly value: Value;
-  readonly save: (value: Value) => Promise<void>;
+  /** A `locked` key could not be read, or is of a newer version. It may still be whole. */
+  readonly condition: 'absent' | 'read' | 'damaged' | 'locked';
 }
 
 const envelopeSchema = z.object({ version: z.number(), data: z.unknown() });
 
-function readEnvelope(text: string | null): z.infer<typeof envelopeSchema> | undefined {
+function defaultOf<Value>(
+  { decode, version }: StoredItem<Value>,
+  condition: Reading<Value>['condition']
+): Reading<Value> {
+  return { value: decode(undefined, version), condition };
+}
+
+export function parseItem<Value>(item: StoredItem<Value>, text: string | null): Reading<Value> {
+  if (text === null) return defaultOf(item, 'absent');
   try {
-    return text === null ? undefined : envelopeSchema.parse(JSON.parse(text));
-  } catch {
-    return undefined;
+    const { version, data } = envelopeSchema.parse(JSON.parse(text));
+    if (version > item.version) return defaultOf(item, 'locked');
+    return { value: item.decode(data, version), condition: 'read' };
+  } catch (failure) {
+    logFailure(failure);
+    return defaultOf(item, 'damaged');
   }
 }
 
-export async function openStoredItem<Value>(item: StoredItem<Value>): Promise<OpenedItem<Value>> {
-  const { key, version, decode, encode } = item;
-  // What could not be read may still be whole, so it is never written over.
-  const leaveAlone = (): OpenedItem<Value> => ({
-    value: decode(undefined, version),
-    save: () => Promise.reject(new Error(`${key} holds data that could not be read`)),
-  });
+export function serialiseItem<Value>({ version, encode }: StoredItem<Value>, value: Value): string {
+  return JSON.stringify({ version, data: encode(value) });
+}
 
-  return AsyncStorage.getItem(key).then((text) => {
-    const envelope = readEnvelope(text);
-    if (envelope && envelope.version > version) return leaveAlone();
-    return {
-      value: decode(envelope?.data, envelope?.version ?? version),
-      save: (value) => AsyncStorage.setItem(key, JSON.stringify({ version, data: encode(value) })),
-    };
-  }, leaveAlone);
+export async function readItem<Value>(item: StoredItem<Value>): Promise<Reading<Value>> {
+  try {
+    return parseItem(item, await AsyncStorage.getItem(item.key));
+  } catch (failure) {
+    logFailure(failure);
+    return defaultOf(item, 'locked');
+  }
+}
+
+export async function writeItem<Value>(item: StoredItem<Value>, value: Value): Promise<void> {
+  await AsyncStorage.setItem(item.key, serialiseItem(item, value));
 }
 
 /** A list that skips its damaged members, and later members with the same identity. */
@@ -54,8 +67,9 @@ export function soundMembers<Member>(
     .transform((candidates) => {
       const members = new Map<string, Member>();
       for (const candidate of candidates) {
-        const { success, data } = member.safeParse(candidate);
-        if (success && !members.has(identify(data))) members.set(identify(data), data);
+        const { success, data, error } = member.safeParse(candidate);
+        if (!success) logFailure(error);
+        else if (!members.has(identify(data))) members.set(identify(data), data);
       }
       return Array.from(members.values());
     });

@@ -1,11 +1,12 @@
 import type { StateCreator } from 'zustand';
 
-import type { HistoryEntry } from '@/services/history';
+import { logFailure } from '@/services/log';
+import { historyKeeper, type HistoryKeeper, type HistoryView } from '@/services/storage';
 
 import type { NoticesSlice } from './noticesSlice';
 
-export interface HistorySlice {
-  history: readonly HistoryEntry[];
+export interface HistorySlice extends HistoryView {
+  historyKeeper: HistoryKeeper;
   /** `shown` is the entry as its row has it. */
   askToDeleteEntry: (id: string, shown: string) => void;
   askToClearHistory: () => void;
@@ -14,28 +15,40 @@ export interface HistorySlice {
 export const historySlice: StateCreator<HistorySlice & NoticesSlice, [], [], HistorySlice> = (
   set,
   get
-) => ({
-  history: [],
+) => {
+  const keeper = historyKeeper({ entries: () => get().history, show: set });
 
-  askToDeleteEntry: (id, shown) =>
-    get().askToConfirm({
-      title: 'Delete this calculation?',
-      detail: shown,
-      confirmLabel: 'Delete',
-      onConfirm: () => {
-        set({ history: get().history.filter((entry) => entry.id !== id) });
-        get().showToast('Deleted');
-      },
-    }),
+  async function tellOutcome(removal: Promise<void>, done: string, failed: string): Promise<void> {
+    try {
+      await removal;
+      get().showToast(done);
+    } catch (failure) {
+      logFailure(failure);
+      get().showToast(failed);
+    }
+  }
 
-  askToClearHistory: () =>
-    get().askToConfirm({
-      title: 'Clear all history?',
-      detail: 'This cannot be undone.',
-      confirmLabel: 'Clear',
-      onConfirm: () => {
-        set({ history: [] });
-        get().showToast('History cleared');
-      },
-    }),
-});
+  return {
+    history: [],
+    hasUnreadableHistory: false,
+    historyKeeper: keeper,
+
+    askToDeleteEntry: (id, shown) =>
+      get().askToConfirm({
+        title: 'Delete this calculation?',
+        detail: shown,
+        confirmLabel: 'Delete',
+        onConfirm: () =>
+          void tellOutcome(keeper.erase(id), 'Deleted', "Couldn't delete. Try again."),
+      }),
+
+    askToClearHistory: () =>
+      get().askToConfirm({
+        title: 'Clear all history?',
+        detail: 'This cannot be undone.',
+        confirmLabel: 'Clear',
+        onConfirm: () =>
+          void tellOutcome(keeper.clear(), 'History cleared', "Couldn't clear history. Try again."),
+      }),
+  };
+};
