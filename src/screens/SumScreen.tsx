@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { EmptyNote } from '@/components/EmptyNote';
+import { ScaledText } from '@/components/ScaledText';
 import { SumAnswer } from '@/components/sum/SumAnswer';
 import { SumRow } from '@/components/sum/SumRow';
 import { useSumActions } from '@/components/sum/useSumActions';
@@ -13,11 +14,13 @@ import { useColumnStyle } from '@/hooks/useColumnStyle';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { isEmptySum, rowsOf } from '@/services/calculator';
 import { useStore } from '@/store';
+import { space } from '@/theme';
 
 export function SumScreen(): ReactElement {
   const navigation = useNavigation();
   const sum = useStore(({ calculation }) => calculation.sum);
   const hasKeptSum = useStore(({ calculation }) => !isEmptySum(calculation.kept));
+  const rows = rowsOf(sum);
   const width = useContentWidth();
   const { change, remove, bringBack } = useSumActions();
 
@@ -25,21 +28,24 @@ export function SumScreen(): ReactElement {
     <TitledScreen title="Your sum" onBack={navigation.goBack}>
       {/* Rows are keyed by place, so that the focus stays where it was after a removal. */}
       <FlatList
-        data={rowsOf(sum)}
+        data={rows}
         renderItem={({ item, index }) => (
           <SumRow row={item} index={index} width={width} onChange={change} onRemove={remove} />
         )}
         contentContainerStyle={useColumnStyle()}
         ListHeaderComponent={
-          hasKeptSum ? (
-            <ActionButton
-              flips
-              testID="sum-restore"
-              label="Bring back"
-              icon={Undo}
-              onPress={bringBack}
-            />
-          ) : null
+          <View style={styles.header}>
+            {hasKeptSum && (
+              <ActionButton
+                flips
+                testID="sum-restore"
+                label="Bring back"
+                icon={Undo}
+                onPress={bringBack}
+              />
+            )}
+            {rows.length > 0 && <ScaledText size="caption">Tap a number to change it.</ScaledText>}
+          </View>
         }
         ListFooterComponent={<SumAnswer sum={sum} width={width} />}
         ListEmptyComponent={
@@ -49,3 +55,5 @@ export function SumScreen(): ReactElement {
     </TitledScreen>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: space.small } });

@@ -8,7 +8,7 @@ import type { Sum } from '@/services/calculator';
 import { inWords, withRoundingMark, writeInFull } from '@/services/numbers';
 import { radius, space, stroke, useLook } from '@/theme';
 
-const ANSWER_SIZE = 56;
+const ANSWER_SIZE = 48;
 const AROUND_TEXT = 2 * (space.medium + stroke.medium);
 
 /** How the sum ends: its answer at all 20 digits, or its error. Nothing while it is unfinished. */

@@ -40,7 +40,7 @@ export const SumRow = memo(function SumRow(props: SumRowProps): ReactElement {
       width: numberWidth,
       fontSize: NUMBER_SIZE * fittedScale,
     });
-  const besidePlace = fitNumber(room.width - placeWidth - space.small);
+  const besidePlace = fitNumber(room.width - placeWidth - space.large);
   // A number that would have to wrap goes under its place, where it has the whole width.
   const isBeside = besidePlace.lines.length === 1;
 

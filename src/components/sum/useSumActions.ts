@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { describeCalculation, describeKey } from '@/services/announcements/calculatorWords';
+import { useAnnounce } from '@/hooks/useAnnounce';
+import { announcements } from '@/services/announcements';
 import { announce } from '@/services/feedback';
 import { useStore } from '@/store';
 import { useLook } from '@/theme';
@@ -15,15 +16,12 @@ interface SumActions {
 /** What the list's buttons do, each with its announcement. */
 export function useSumActions(): SumActions {
   const navigation = useNavigation();
+  const announceCalculation = useAnnounce().calculation;
   const { numberFormat: format } = useLook();
   const twoDecimals = useStore(({ settings }) => settings.twoDecimals);
 
   return useMemo(() => {
     const { changeSumRow, removeSumRow, bringBack, showToast } = useStore.getState();
-    const wording = { format, twoDecimals };
-    const announceCalculation = (): void =>
-      announce(describeCalculation(useStore.getState().calculation, wording));
-
     return {
       change(index) {
         changeSumRow(index);
@@ -33,12 +31,12 @@ export function useSumActions(): SumActions {
       remove(index) {
         const outcome = removeSumRow(index);
         if (outcome.refusal) showToast(`Not removed. ${outcome.refusal}`);
-        else announce(describeKey(outcome, wording));
+        else announce(announcements.calculatorKey(outcome, { format, twoDecimals }));
       },
       bringBack() {
         bringBack();
         announceCalculation();
       },
     };
-  }, [navigation, format, twoDecimals]);
+  }, [announceCalculation, navigation, format, twoDecimals]);
 }
