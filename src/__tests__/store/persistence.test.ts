@@ -111,7 +111,15 @@ describe.each(KEYS)('%s', (key) => {
 
 test('a damaged field takes its default and a damaged entry is skipped, leaving the rest', async () => {
   const [first, second, third] = versionOne.history.data;
-  const damaged = [{ exact: '1/0' }, { exact: `1${'0'.repeat(100)}/1` }, { createdAt: 'soon' }];
+  const damaged = [
+    { exact: '1/0' },
+    { exact: `1${'0'.repeat(100)}/1` },
+    { createdAt: 'soon' },
+    { id: '' },
+    { expression: 7 },
+    { expression: '1'.repeat(4001) },
+    { result: 'NaN' },
+  ];
   store('history', [
     first,
     ...damaged.map((fields) => ({ ...second, ...fields })),

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { BUNDLED_SNAPSHOT } from '@/services/rates';
 import { useStore } from '@/store';
@@ -33,8 +33,6 @@ async function returnAfter(ms) {
   jest.setSystemTime(Date.now() + ms);
   await notify(device.appStateListeners, 'active');
 }
-
-const open = (name) => act(async () => useStore.getState().setScreen(name));
 
 async function rateLine() {
   await press('tab-converter');
@@ -132,22 +130,22 @@ test('a request that hangs is replaced when the signal returns', async () => {
 describe('a failed automatic refresh', () => {
   beforeEach(() => (device.reply = replyWith({}, 503)));
 
-  test.each(['Converter', 'Settings'])('waits for the %s tab, and is told once', async (tab) => {
+  test.each(['tab-converter', 'tab-settings'])('waits for %s, and is told once', async (tab) => {
     await launch();
-    await open('History');
+    await press('open-history', 'nav-back');
     expect(textsOf('toast')).toEqual([]);
-    await open(tab);
+    await press(tab);
     expect(textsOf('toast')).toEqual([FAILED]);
-    await open('Calculator');
+    await press('tab-calculator');
     expect(textsOf('toast')).toEqual([]);
-    await open(tab);
+    await press(tab);
     expect(textsOf('toast')).toEqual([]);
   });
 
   test('is told at once on the Converter', async () => {
     device.reply = stall;
     await launch();
-    await open('Converter');
+    await press('tab-converter');
     await wait(10_000);
     expect(textsOf('toast')).toEqual([FAILED]);
   });
@@ -155,7 +153,7 @@ describe('a failed automatic refresh', () => {
   test('is not told offline', async () => {
     await launch();
     await setConnected(false);
-    await open('Converter');
+    await press('tab-converter');
     expect(textsOf('toast')).toEqual([]);
   });
 
@@ -163,7 +161,7 @@ describe('a failed automatic refresh', () => {
     await launch();
     device.reply = replyWith(providerReply());
     await returnAfter(1000);
-    await open('Converter');
+    await press('tab-converter');
     expect(textsOf('toast')).toEqual([]);
   });
 });

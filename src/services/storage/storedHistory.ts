@@ -1,26 +1,35 @@
 import { datetimeRegex, z } from 'zod/v3';
 
 import { MAX_HISTORY_ENTRIES, type HistoryEntry } from '@/services/history';
+import { isExactText } from '@/services/numbers';
 
-import { exactTextSchema } from './storedEntry';
 import { soundMembers, type StoredItem } from './storedItem';
 
 // A line of 100 recalled numbers stays under 3,000 characters.
-const EXPRESSION = /^[\d.e+−×÷%()≈ ]{1,4000}$/;
+const LONGEST_EXPRESSION = 4000;
 const TWENTY_DIGITS = /^-?[\d.]{1,45}(e[+-]\d{1,3})?$/;
-// Zod's own `datetime()` would build this again for each of the 500 entries.
 const ISO_TIME = datetimeRegex({});
 
-const schema = soundMembers<HistoryEntry>(
-  z.object({
-    id: z.string().min(1),
-    expression: z.string().regex(EXPRESSION),
-    result: z.string().regex(TWENTY_DIGITS),
-    exact: exactTextSchema,
-    createdAt: z.string().regex(ISO_TIME),
-  }),
-  (entry) => entry.id
-);
+const isText = (value: unknown): value is string => typeof value === 'string' && value !== '';
+
+// Start-up waits for 500 of these, so it is one plain check and not a schema for each field. The
+// expression is only ever shown, so its characters need no reading.
+function isEntry(candidate: unknown): boolean {
+  const { id, expression, result, exact, createdAt } = (candidate ?? {}) as Record<string, unknown>;
+  return (
+    isText(id) &&
+    isText(expression) &&
+    expression.length <= LONGEST_EXPRESSION &&
+    isText(result) &&
+    TWENTY_DIGITS.test(result) &&
+    isText(exact) &&
+    isExactText(exact) &&
+    isText(createdAt) &&
+    ISO_TIME.test(createdAt)
+  );
+}
+
+const schema = soundMembers(z.custom<HistoryEntry>(isEntry), (entry) => entry.id);
 
 /** Entries that share a key, newest first. Null where the key holds something that is unreadable. */
 export type HistoryPage = readonly HistoryEntry[] | null;
