@@ -2,9 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { labelSize, SMALLEST_TARGET } from '@/services/layout';
-import { faceOf, paint, radius, space, typeSize, useLook } from '@/theme';
+import type { ButtonFit } from '@/services/layout';
+import { faceOf, paint, radius, space, useLook } from '@/theme';
 
+import { FittedWords } from './FittedWords';
 import { Glyph } from './Glyph';
 import { ScaledText } from './ScaledText';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -15,8 +16,8 @@ interface ActionButtonProps extends TouchableProps {
   icon?: LucideIcon;
   isIconFilled?: boolean;
   kind?: 'plain' | 'primary';
-  /** In a row: an equal share of it or, where space is short, a square with its word underneath. */
-  fit?: 'share' | 'square';
+  /** For a button whose size is fixed. Any other grows with its words. */
+  fit?: ButtonFit;
 }
 
 export function ActionButton({
@@ -29,43 +30,34 @@ export function ActionButton({
   style,
   ...props
 }: ActionButtonProps): ReactElement {
-  const { theme, fittedScale } = useLook();
-  const face = faceOf(theme, kind);
-  const isSquare = fit === 'square';
-  const compactSize = (word: string): number =>
-    labelSize(word, SMALLEST_TARGET - space.tiny, typeSize.caption * Math.min(fittedScale, 1));
+  const face = faceOf(useLook().theme, kind);
+  const type = { weight: 'heavy', color: face.ink } as const;
+  const shape = fit
+    ? [fit.size, !fit.isStacked && styles.row]
+    : text
+      ? [styles.row, styles.padded]
+      : null;
 
   return (
-    <Touchable
-      {...props}
-      label={label}
-      style={[
-        styles.button,
-        !isSquare && text && styles.wide,
-        fit && styles[fit],
-        paint(face),
-        style,
-      ]}
-    >
-      {icon && <Glyph icon={icon} color={face.ink} isFilled={isIconFilled} />}
-      {text && (
-        <ScaledText
-          size={isSquare ? compactSize(text) : 'body'}
-          weight="heavy"
-          color={face.ink}
-          style={styles.text}
-        >
-          {text}
-        </ScaledText>
-      )}
+    <Touchable {...props} label={label} style={[styles.button, shape, paint(face), style]}>
+      {icon && <Glyph icon={icon} color={face.ink} size={fit?.iconSize} isFilled={isIconFilled} />}
+      {text &&
+        (fit ? (
+          <FittedWords {...type} size={fit.fontSize}>
+            {text}
+          </FittedWords>
+        ) : (
+          <ScaledText {...type} style={styles.text}>
+            {text}
+          </ScaledText>
+        ))}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.large },
-  wide: { flexDirection: 'row', gap: space.small, padding: space.small },
-  share: { flex: 1 },
-  square: { width: SMALLEST_TARGET },
+  row: { flexDirection: 'row', gap: space.small },
+  padded: { padding: space.small },
   text: { flexShrink: 1, textAlign: 'center' },
 });

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { SYSTEM_SCALE_CAP, typeface, typeSize, useLook } from '@/theme';
 
-interface ScaledTextProps extends TextProps {
+export interface ScaledTextProps extends TextProps {
   /** A name follows the app's and the system's text size. A number is final: it has been fitted. */
   size?: keyof typeof typeSize | number;
   weight?: keyof typeof typeface;

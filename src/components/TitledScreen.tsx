@@ -2,8 +2,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTabArea } from '@/hooks/useTabArea';
-import { SMALLEST_TARGET } from '@/services/layout';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { HEADER_PADDING, SMALLEST_TARGET } from '@/services/layout';
 import { space, stroke, useLook } from '@/theme';
 
 import { ActionButton } from './ActionButton';
@@ -16,10 +16,12 @@ interface TitledScreenProps {
 }
 
 export function TitledScreen({ title, onBack, children }: TitledScreenProps): ReactElement {
-  const { x, y, width } = useTabArea();
+  const { safe, area, hasSideTabs } = useWindowLayout();
   const { theme } = useLook();
   // Without a way back this is a tab, whose content scrolls up to the tab bar.
-  const rule = !onBack && { borderBottomWidth: stroke.thin, borderColor: theme.edge };
+  const { x, y, width } = onBack ? safe : area;
+  const rule = !onBack &&
+    !hasSideTabs && { borderBottomWidth: stroke.thin, borderColor: theme.edge };
   return (
     <View style={[styles.screen, rule, { marginTop: y, marginLeft: x, width }]}>
       <View style={styles.header}>
@@ -39,7 +41,10 @@ export function TitledScreen({ title, onBack, children }: TitledScreenProps): Re
           weight="heavy"
           style={[
             styles.title,
-            { maxWidth: width - 2 * space.medium - (onBack ? SMALLEST_TARGET : 0) },
+            {
+              maxWidth:
+                width - 2 * HEADER_PADDING.paddingHorizontal - (onBack ? SMALLEST_TARGET : 0),
+            },
           ]}
         >
           {title}
@@ -56,9 +61,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: SMALLEST_TARGET,
-    paddingHorizontal: space.medium,
-    paddingVertical: space.small,
+    minHeight: SMALLEST_TARGET + 2 * HEADER_PADDING.paddingVertical,
+    ...HEADER_PADDING,
   },
   title: { flexGrow: 1, flexShrink: 0, paddingHorizontal: space.small, textAlign: 'center' },
   // Centres the title, and gives way when the title needs the room.

@@ -1,27 +1,22 @@
-import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTabArea } from '@/hooks/useTabArea';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { announcements } from '@/services/announcements';
 import { announce } from '@/services/feedback';
-import { isWide, SMALLEST_TARGET } from '@/services/layout';
+import { fitWords, placeToast, SMALLEST_TARGET } from '@/services/layout';
 import { useStore } from '@/store';
 import { radius, space, stroke, typeSize, useLook } from '@/theme';
 
-import { Glyph } from './Glyph';
-import { ScaledText } from './ScaledText';
+import { FittedWords } from './FittedWords';
+import { Touchable } from './Touchable';
 
 const SHORTEST_MS = 2500;
 const MS_PER_CHARACTER = 100;
-/** Beside a keypad, the toast keeps to the display's side. */
-const SIDE_BY_SIDE_SHARE = 0.38;
 
-/** A short message, spoken and shown at the top, where there are no keys. It takes no touches. */
+/** A short message, spoken and shown. A tap puts it away, and reaches nothing beneath it. */
 export function Toast(): ReactElement | null {
   const toast = useStore((state) => state.toast);
-  const { theme, fittedScale } = useLook();
-  const area = useTabArea();
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -31,45 +26,47 @@ export function Toast(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
-  const place = {
-    top: area.y + space.tiny,
-    left: area.x + space.tiny,
-    width: (isWide(area) ? area.width * SIDE_BY_SIDE_SHARE : area.width) - space.small,
-  };
+  return toast && <ShownToast message={toast.message} />;
+}
+
+function ShownToast({ message }: { message: string }): ReactElement {
+  const { theme, fittedScale } = useLook();
+  const screen = useStore((state) => state.screen);
+  const { x, y, width, height } = placeToast(useWindowLayout(), screen);
+  // Side tabs can be so narrow that they have no width to spare.
+  const air = width > height ? space.small : 1;
+  const { fontSize } = fitWords(message, {
+    width: width - 2 * (2 * air + stroke.thin),
+    height: height - 2 * (space.tiny + stroke.thin),
+    fontSize: typeSize.body * fittedScale,
+  });
+  const place = { left: x, top: y, width, height, paddingHorizontal: air };
+  const face = { backgroundColor: theme.keyBg, borderColor: theme.foreground };
+
   return (
-    <View
+    <Touchable
       testID="toast"
-      style={[
-        styles.toast,
-        place,
-        { backgroundColor: theme.foreground, borderColor: theme.background },
-      ]}
+      label={message}
+      accessibilityHint="Puts this message away"
+      onPress={() => useStore.getState().hideToast()}
+      style={[styles.cover, place, { backgroundColor: theme.background }]}
     >
-      <Glyph icon={Info} color={theme.background} />
-      <ScaledText
-        size={(typeSize.caption + 2) * fittedScale}
-        weight="heavy"
-        color={theme.background}
-        style={styles.message}
-      >
-        {toast.message}
-      </ScaledText>
-    </View>
+      <View style={[styles.card, face, { paddingHorizontal: air }]}>
+        <FittedWords size={fontSize} weight="heavy" style={styles.message}>
+          {message}
+        </FittedWords>
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    position: 'absolute',
-    pointerEvents: 'none',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.small,
-    minHeight: SMALLEST_TARGET + space.tiny,
-    paddingHorizontal: space.medium,
+  cover: { position: 'absolute', justifyContent: 'center' },
+  card: {
+    minHeight: SMALLEST_TARGET - space.small,
+    justifyContent: 'center',
     borderRadius: radius.large,
     borderWidth: stroke.thin,
   },
-  message: { flex: 1 },
+  message: { textAlign: 'center' },
 });

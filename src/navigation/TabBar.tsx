@@ -6,12 +6,12 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { FittedWords } from '@/components/FittedWords';
 import { Glyph } from '@/components/Glyph';
-import { ScaledText } from '@/components/ScaledText';
 import { Touchable } from '@/components/Touchable';
-import { useTabArea } from '@/hooks/useTabArea';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { labelSize } from '@/services/layout';
-import { radius, space, TAB_BAR_HEIGHT, typeSize, useLook } from '@/theme';
+import { radius, space, typeSize, useLook } from '@/theme';
 import type { TabRoutes } from '@/types/routes';
 
 const TAB_GLYPHS: Record<keyof TabRoutes, LucideIcon> = { Calculator, Converter: Coins, Settings };
@@ -21,16 +21,18 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { theme, fittedScale } = useLook();
-  const area = useTabArea();
-  const labelWidth = area.width / state.routes.length - space.tiny;
+  const { tabs, hasSideTabs } = useWindowLayout();
+  const { x, y, width, height } = tabs;
+  const labelWidth = hasSideTabs ? width - space.tiny : width / state.routes.length - space.small;
   const wantedSize = Math.min(typeSize.caption * fittedScale, LARGEST_LABEL);
   const size = Math.min(...state.routes.map(({ name }) => labelSize(name, labelWidth, wantedSize)));
+  // At the side they lie over the screens, which each keep that margin free.
+  const place = hasSideTabs
+    ? [styles.side, { left: x, top: y }]
+    : [styles.foot, { marginLeft: x, marginBottom: insets.bottom }];
 
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { marginLeft: area.x, width: area.width, paddingBottom: insets.bottom }]}
-    >
+    <View role="tablist" style={[place, { width, height }]}>
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const ink = isSelected ? theme.foreground : theme.muted;
@@ -50,9 +52,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 color={isSelected ? theme.accentText : ink}
               />
             </View>
-            <ScaledText size={size} weight={isSelected ? 'heavy' : 'plain'} color={ink}>
+            <FittedWords size={size} weight={isSelected ? 'heavy' : 'plain'} color={ink}>
               {name}
-            </ScaledText>
+            </FittedWords>
           </Touchable>
         );
       })}
@@ -61,13 +63,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row' },
-  tab: {
-    flex: 1,
-    height: TAB_BAR_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.large,
-  },
-  pill: { paddingHorizontal: space.large, paddingVertical: 2, borderRadius: radius.large },
+  foot: { flexDirection: 'row' },
+  side: { position: 'absolute' },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.large },
+  pill: { paddingHorizontal: space.medium, paddingVertical: 2, borderRadius: radius.large },
 });

@@ -4,22 +4,24 @@ import { CalculatorKeypad } from '@/components/calculator/CalculatorKeypad';
 import { CalculatorPanel } from '@/components/calculator/CalculatorPanel';
 import { KeypadFrame } from '@/components/keypad/KeypadFrame';
 import { useTabArea } from '@/hooks/useTabArea';
-import { isWide, layOutKeypad } from '@/services/layout';
-
-const UPRIGHT = { rows: 5, columns: 4, heightShare: 0.565 } as const;
-const REFLOWED = { ...UPRIGHT, rows: 4, columns: 5 } as const;
-const REFLOW_BELOW_HEIGHT = 400;
+import { layOutCalculator } from '@/services/layout';
+import { useStore } from '@/store';
+import { useLook } from '@/theme';
 
 export function CalculatorScreen(): ReactElement {
   const area = useTabArea();
-  const shape = isWide(area) && area.height < REFLOW_BELOW_HEIGHT ? REFLOWED : UPRIGHT;
-  const layout = useMemo(() => layOutKeypad(area, shape), [area, shape]);
+  const { fittedScale } = useLook();
+  const hasTools = useStore(({ settings }) => !settings.simplifiedUi);
+  const layout = useMemo(
+    () => layOutCalculator(area, fittedScale, hasTools),
+    [area, fittedScale, hasTools]
+  );
   return (
     <KeypadFrame
       title="Calculator"
       layout={layout}
-      panel={<CalculatorPanel layout={layout} />}
-      keypad={<CalculatorKeypad layout={layout} rowCount={shape.rows} />}
+      panel={<CalculatorPanel layout={layout} hasTools={hasTools} />}
+      keypad={<CalculatorKeypad layout={layout} rowCount={layout.rowCount} />}
     />
   );
 }

@@ -4,13 +4,13 @@ import { AmountKeypad } from '@/components/converter/AmountKeypad';
 import { ConverterPanel } from '@/components/converter/ConverterPanel';
 import { KeypadFrame } from '@/components/keypad/KeypadFrame';
 import { useTabArea } from '@/hooks/useTabArea';
-import { layOutKeypad } from '@/services/layout';
-
-const SHAPE = { rows: 3, columns: 4, heightShare: 0.3 };
+import { layOutConverter } from '@/services/layout';
+import { useLook } from '@/theme';
 
 export function ConverterScreen(): ReactElement {
   const area = useTabArea();
-  const layout = useMemo(() => layOutKeypad(area, SHAPE), [area]);
+  const { fittedScale } = useLook();
+  const layout = useMemo(() => layOutConverter(area, fittedScale), [area, fittedScale]);
   return (
     <KeypadFrame
       title="Converter"

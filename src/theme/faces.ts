@@ -26,7 +26,14 @@ export function faceOf(theme: Theme, kind: FaceKind): Face {
     case 'operator':
       return { ...bold, fill: theme.operatorBg, ink: theme.operatorText, lit: theme.operatorLit };
     case 'pending':
-      return { ...bold, fill: theme.operatorText, ink: theme.operatorBg, lit: theme.operatorText };
+      // A heavy frame round an empty middle, since = is the one key that is solid.
+      return {
+        fill: theme.background,
+        ink: theme.foreground,
+        lit: theme.keyLit,
+        edge: theme.foreground,
+        edgeWidth: stroke.heavy,
+      };
     case 'primary':
       return {
         fill: theme.accent,

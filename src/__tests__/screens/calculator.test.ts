@@ -81,10 +81,10 @@ test('check 8: at 150% the digits grow in proportion, and no key is under 64', a
 });
 
 test("the system's text size enlarges keys and display, up to a cap", async () => {
-  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 3.57 } });
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 3.57 } });
   await launch();
-  expect(styleOf('calc-display').fontSize).toBeCloseTo(48 * 1.3);
-  expect(screen.getByText('7')).toHaveStyle({ fontSize: 32 * 1.3 });
+  expect(styleOf('calc-display').fontSize).toBeCloseTo(80 * 1.3);
+  expect(screen.getByText('7')).toHaveStyle({ fontSize: (styleOf('key-7').height / 2) * 1.3 });
 });
 
 test('≈ is there only while it applies, and the pending operator is marked', async () => {

@@ -14,7 +14,12 @@ test('a number keeps its size, shrinks, wraps at 60%, and shrinks again if it mu
   expect(fit('888,888,888,888', 300)).toEqual({ fontSize: 33, lines: ['888,888,888,888'] });
   const lines = ['−888,888,', '888,888.888'];
   expect(fit('−888,888,888,888.888', 300)).toEqual({ fontSize: 30, lines });
-  expect(fit('−888,888,888,888.888', 300, { height: 65 })).toEqual({ fontSize: 26, lines });
+  expect(fit('−888,888,888,888.888', 300, { height: 72 })).toEqual({ fontSize: 29, lines });
+});
+
+test('a number that must be small either way takes no second line for a point or two', () => {
+  const text = '−888,888,888,888.888';
+  expect(fit(text, 300, { height: 65 })).toEqual({ fontSize: 25, lines: [text] });
 });
 
 test.each([
@@ -46,8 +51,8 @@ test('a sentence wraps before it shrinks', () => {
   const sentence = 'Type a number first';
   const lines = ['Type a ', 'number first'];
   expect(fitWords(sentence, { width: 150, fontSize: 20 })).toEqual({ fontSize: 20, lines });
-  expect(fitWords(sentence, { width: 150, height: 40, fontSize: 20 })).toEqual({
-    fontSize: 16,
+  expect(fitWords(sentence, { width: 150, height: 45, fontSize: 20 })).toEqual({
+    fontSize: 18,
     lines,
   });
 });

@@ -32,7 +32,7 @@ describe.each(Object.values(PALETTES))('$name', (theme) => {
   test('all text reaches 7:1', () => {
     expect(theme.minContrast).toBeGreaterThanOrEqual(7);
     const pairs = [
-      // Screens, dialogs, the tab bar and cards. The toast and the badge invert the first pair.
+      // Screens, dialogs, the tab bar and cards. The offline badge inverts the first pair.
       ...['background', 'keyBg'].flatMap((ground) =>
         ['foreground', 'muted', 'warning'].map((ink) => [
           `${ink} on ${ground}`,
@@ -50,6 +50,12 @@ describe.each(Object.values(PALETTES))('$name', (theme) => {
       ]),
     ];
     expect(below(theme.minContrast, pairs)).toEqual([]);
+  });
+
+  test('at a blur, the pending operator is the opposite of the = key', () => {
+    const [pending, equals] = [faceOf(theme, 'pending'), faceOf(theme, 'primary')];
+    expect(contrast(pending.fill, equals.fill)).toBeGreaterThanOrEqual(7);
+    expect(pending.edgeWidth).toBeGreaterThan(2 * faceOf(theme, 'operator').edgeWidth);
   });
 
   test('edges and outlines reach 3:1', () => {

@@ -1,82 +1,63 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Copy from 'lucide-react-native/icons/copy';
+import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { useConverterActions } from '@/hooks/useConverterActions';
 import { useCopy } from '@/hooks/useCopy';
 import { convert } from '@/services/converter';
-import type { KeypadLayout } from '@/services/layout';
+import { fitButtons, type ConverterLayout } from '@/services/layout';
 import { useStore } from '@/store';
-import { useLook } from '@/theme';
 
 import { ConverterSide } from './ConverterSide';
 import { RatesStatus } from './RatesStatus';
 
-// Below this, at 100% text, Swap and Copy move beside the currencies to keep both numbers in view.
-const ROOMY_HEIGHT = 440;
-
-function numberSizeFor(panelHeight: number): number {
-  if (panelHeight >= 620) return 64;
-  return panelHeight >= ROOMY_HEIGHT ? 48 : 32;
-}
-
-export function ConverterPanel({ layout: { panel, gap } }: { layout: KeypadLayout }): ReactElement {
-  const { swap } = useConverterActions();
+export function ConverterPanel({ layout }: { layout: ConverterLayout }): ReactElement {
+  const { swap, clear } = useConverterActions();
   const copy = useCopy();
-  const isCompact = panel.height < ROOMY_HEIGHT * Math.max(1, useLook().fittedScale);
-  const fit = isCompact ? 'square' : 'share';
-  const number = { width: panel.width, baseSize: numberSizeFor(panel.height) };
+  const fit = fitButtons(['Clear', 'Swap', 'Copy'], layout.button, layout.textSize);
 
   function copyResult(): void {
     const { converter, snapshot } = useStore.getState();
     void copy(convert(converter, snapshot.rates).decimalText);
   }
 
-  const swapButton = (
-    <ActionButton
-      fit={fit}
-      testID="converter-swap"
-      label="Swap currencies"
-      text="Swap"
-      icon={ArrowUpDown}
-      flips
-      onPress={swap}
-    />
-  );
-  const copyButton = (
-    <ActionButton
-      fit={fit}
-      testID="converter-copy"
-      label="Copy result"
-      text="Copy"
-      icon={Copy}
-      onPress={copyResult}
-    />
-  );
-
   return (
-    <ScrollView
-      // Reaches into the screen's padding, so that a focus ring is not clipped.
-      style={{ marginTop: -gap, marginHorizontal: -gap }}
-      contentContainerStyle={[styles.content, { gap, padding: gap, paddingBottom: 0 }]}
-      showsVerticalScrollIndicator={false}
-    >
-      <ConverterSide {...number} side="fromCode" beside={isCompact && swapButton} />
-      {!isCompact && (
-        <View style={[styles.buttons, { gap }]}>
-          {swapButton}
-          {copyButton}
-        </View>
-      )}
-      <ConverterSide {...number} side="toCode" beside={isCompact && copyButton} />
-      <RatesStatus />
-    </ScrollView>
+    <>
+      <ConverterSide side="fromCode" layout={layout} />
+      <View style={[styles.buttons, { gap: layout.gap }]}>
+        <ActionButton
+          fit={fit}
+          testID="amount-clear"
+          label="Clear amount"
+          text="Clear"
+          icon={Eraser}
+          onPress={clear}
+        />
+        <ActionButton
+          fit={fit}
+          testID="converter-swap"
+          label="Swap currencies"
+          text="Swap"
+          icon={ArrowUpDown}
+          flips
+          onPress={swap}
+        />
+        <ActionButton
+          fit={fit}
+          testID="converter-copy"
+          label="Copy result"
+          text="Copy"
+          icon={Copy}
+          onPress={copyResult}
+        />
+      </View>
+      <ConverterSide side="toCode" layout={layout} />
+      <RatesStatus layout={layout} />
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'space-between' },
-  buttons: { flexDirection: 'row' },
-});
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row' } });

@@ -1,80 +1,78 @@
-import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FittedNumber } from '@/components/FittedNumber';
+import { Note } from '@/components/Note';
 import { convert, type CurrencyPair } from '@/services/converter';
-import { currencyOf } from '@/services/currencies';
-import { writeEntry } from '@/services/numbers';
+import { FIELD_STROKE, fitNote, heightOf, type ConverterLayout } from '@/services/layout';
+import { inWords, withRoundingMark, writeEntry } from '@/services/numbers';
 import { useStore } from '@/store';
-import { radius, space, stroke, useLook } from '@/theme';
+import { radius, useLook } from '@/theme';
 
-import { CurrencyCard } from './CurrencyCard';
+import { CurrencyButton } from './CurrencyButton';
 
 interface NumberProps {
-  width: number;
-  baseSize: number;
+  layout: ConverterLayout;
 }
 
-function Amount(props: NumberProps): ReactElement {
-  const amount = useStore(({ converter }) => converter.amount);
-  return <FittedNumber {...props} {...writeEntry(amount)} testID="converter-amount" />;
+function Amount({ layout: { number, numberBase, captionSize } }: NumberProps): ReactElement {
+  const { numberFormat } = useLook();
+  const amount = writeEntry(useStore(({ converter }) => converter.amount));
+  const refusal = useStore(({ refusal, screen }) => (screen === 'Converter' ? refusal : null));
+  const note = refusal && fitNote(refusal, number.width, captionSize, number.height / 2);
+  return (
+    <>
+      {note && <Note testID="converter-note" words={refusal} fontSize={note.fontSize} />}
+      <FittedNumber
+        {...amount}
+        testID="converter-amount"
+        label={`Amount, ${inWords(withRoundingMark(amount), numberFormat)}`}
+        width={number.width}
+        height={number.height - (note ? heightOf(note) : 0)}
+        baseSize={numberBase}
+      />
+    </>
+  );
 }
 
-function Result(props: NumberProps): ReactElement {
+function Result({ layout: { number, numberBase } }: NumberProps): ReactElement {
+  const { numberFormat } = useLook();
   const converter = useStore((state) => state.converter);
   const rates = useStore(({ snapshot }) => snapshot.rates);
-  const { text, rounded } = convert(converter, rates);
-  return <FittedNumber {...props} text={text} rounded={rounded} testID="converter-result" />;
-}
-
-const SIDES = {
-  fromCode: { testID: 'from-currency', prefix: 'From', Number: Amount },
-  toCode: { testID: 'to-currency', prefix: 'To', Number: Result },
-};
-
-interface ConverterSideProps extends NumberProps {
-  side: keyof CurrencyPair;
-  /** A button that shares the currency's row. */
-  beside?: ReactNode;
+  const result = convert(converter, rates);
+  return (
+    <FittedNumber
+      {...number}
+      text={result.text}
+      rounded={result.rounded}
+      testID="converter-result"
+      label={`Result, ${inWords(withRoundingMark(result), numberFormat)}`}
+      baseSize={numberBase}
+    />
+  );
 }
 
 /** A currency and its number. The amount, which the keys write to, is the one with an outline. */
-export function ConverterSide({ side, beside, width, baseSize }: ConverterSideProps): ReactElement {
-  const { testID, prefix, Number } = SIDES[side];
-  const navigation = useNavigation();
+export function ConverterSide({
+  side,
+  layout,
+}: NumberProps & { side: keyof CurrencyPair }): ReactElement {
+  const { gap, hasNames, field, inset } = layout;
   const { theme } = useLook();
-  const code = useStore(({ converter }) => converter[side]);
-  const borderColor = side === 'fromCode' ? theme.accent : theme.background;
+  const isAmount = side === 'fromCode';
+  const borderColor = isAmount ? theme.accent : theme.background;
 
   return (
-    <View style={styles.side}>
-      <View style={styles.row}>
-        <CurrencyCard
-          testID={testID}
-          prefix={prefix}
-          rowWidth={width}
-          currency={currencyOf(code)}
-          icon={beside ? undefined : ChevronRight}
-          onPress={() => navigation.navigate('CurrencyPicker', { side })}
-        />
-        {beside}
-      </View>
-      <View style={[styles.field, { borderColor }]}>
-        <Number width={width - 2 * (stroke.medium + space.small)} baseSize={baseSize} />
+    <View style={[!hasNames && styles.row, { gap }]}>
+      <CurrencyButton side={side} layout={layout} />
+      <View style={[styles.field, field, inset, { borderColor }]}>
+        {isAmount ? <Amount layout={layout} /> : <Result layout={layout} />}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  side: { gap: space.tiny },
-  row: { flexDirection: 'row', gap: space.tiny },
-  field: {
-    paddingHorizontal: space.small,
-    paddingVertical: space.tiny / 2,
-    borderRadius: radius.large,
-    borderWidth: stroke.medium,
-  },
+  row: { flexDirection: 'row' },
+  field: { justifyContent: 'center', borderRadius: radius.large, borderWidth: FIELD_STROKE },
 });

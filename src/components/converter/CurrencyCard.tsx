@@ -8,26 +8,28 @@ import { ScaledText } from '@/components/ScaledText';
 import type { TouchableProps } from '@/components/Touchable';
 import { NO_RATE } from '@/services/converter';
 import type { Currency } from '@/services/currencies';
-import { SMALLEST_TARGET, widestWordInEm } from '@/services/layout';
+import { FLAG_SIZE, SMALLEST_TARGET, widestWordInEm } from '@/services/layout';
 import { useStore } from '@/store';
 import { space, typeSize, useLook } from '@/theme';
 
-import { Flag, FLAG_WIDTH } from './Flag';
+import { Flag } from './Flag';
 
-const BESIDE_NAME = FLAG_WIDTH + SMALLEST_TARGET + 4 * space.small;
+const BESIDE_NAME = FLAG_SIZE.width + SMALLEST_TARGET + 4 * space.small;
 
 interface CurrencyCardProps extends Omit<TouchableProps, 'label'> {
   currency: Currency;
-  /** Spoken before the currency. */
-  prefix?: string;
   icon?: LucideIcon;
   /** The width of the card's row, of which one button or icon takes a part. */
   rowWidth: number;
 }
 
+export function describeCurrency({ code, name }: Currency, hasRate: boolean): string {
+  return `${code}, ${name}${hasRate ? '' : `, ${NO_RATE}`}`;
+}
+
+/** A currency in a list, as high as its name needs. */
 export function CurrencyCard({
   currency,
-  prefix,
   icon,
   rowWidth,
   ...props
@@ -36,7 +38,6 @@ export function CurrencyCard({
   const { theme, flowingScale } = useLook();
   const hasRate = useStore(({ snapshot }) => code in snapshot.rates);
   const color = hasRate ? theme.foreground : theme.muted;
-  const label = [prefix, code, name, !hasRate && NO_RATE].filter(Boolean).join(', ');
   const wordWidth =
     widestWordInEm(hasRate ? name : `${name} ${NO_RATE}`) * typeSize.caption * flowingScale;
   // Where a word would otherwise break in two, the name goes under the flag.
@@ -45,7 +46,7 @@ export function CurrencyCard({
   return (
     <Card
       {...props}
-      label={label}
+      label={describeCurrency(currency, hasRate)}
       style={[styles.card, isStacked && styles.stacked, !hasRate && styles.withoutRate]}
     >
       <Flag flag={flag} />

@@ -5,11 +5,11 @@ import { SvgXml } from 'react-native-svg';
 
 import { Glyph } from '@/components/Glyph';
 import { FLAG_ART } from '@/services/currencies/flagArt';
+import { FLAG_SIZE } from '@/services/layout';
 import { radius, stroke, useLook } from '@/theme';
 
-const WIDTH = 57;
-const HEIGHT = 38;
-export const FLAG_WIDTH = WIDTH + 2 * stroke.thin;
+const WIDTH = FLAG_SIZE.width - 2 * stroke.thin;
+const HEIGHT = FLAG_SIZE.height - 2 * stroke.thin;
 
 export const Flag = memo(function Flag({ flag }: { flag: string }): ReactElement {
   const { theme } = useLook();
@@ -27,8 +27,7 @@ export const Flag = memo(function Flag({ flag }: { flag: string }): ReactElement
 
 const styles = StyleSheet.create({
   frame: {
-    width: FLAG_WIDTH,
-    height: HEIGHT + 2 * stroke.thin,
+    ...FLAG_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

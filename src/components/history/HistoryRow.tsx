@@ -10,14 +10,14 @@ import { NumberText } from '@/components/NumberText';
 import { ScaledText } from '@/components/ScaledText';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useDeleteGesture } from '@/hooks/useDeleteGesture';
+import { useTabArea } from '@/hooks/useTabArea';
 import { localTime } from '@/services/dates';
 import { writeHistoryEntry, type HistoryEntry } from '@/services/history';
-import { fitText, SMALLEST_TARGET } from '@/services/layout';
+import { fitHistoryRow, SMALLEST_TARGET } from '@/services/layout';
 import { inWords, localise } from '@/services/numbers';
 import { useStore } from '@/store';
 import { space, stroke, useLook } from '@/theme';
 
-const ANSWER_SIZE = 32;
 const BESIDE_TEXT = SMALLEST_TARGET + space.small + 2 * (space.medium + stroke.thin);
 
 interface HistoryRowProps {
@@ -34,11 +34,8 @@ export const HistoryRow = memo(function HistoryRow({
   const time = localTime(entry.createdAt);
   const words = inWords(`${sum} ${answer}`, numberFormat);
   const shown = localise(`${sum} ${answer}`, numberFormat);
-  const fit = fitText(localise(answer, numberFormat), {
-    width: useContentWidth() - BESIDE_TEXT,
-    fontSize: ANSWER_SIZE * fittedScale,
-    groupMark: numberFormat.groupMark,
-  });
+  const room = { width: useContentWidth() - BESIDE_TEXT, height: useTabArea().height };
+  const fit = fitHistoryRow({ sum, answer }, room, fittedScale, numberFormat);
 
   const offerDelete = useCallback(
     () => useStore.getState().askToDeleteEntry(entry.id, shown),
@@ -61,10 +58,8 @@ export const HistoryRow = memo(function HistoryRow({
             onPress={recall}
             style={styles.card}
           >
-            <ScaledText weight="heavy">
-              {`${localise(sum, numberFormat)} `}
-              <NumberText {...fit} />
-            </ScaledText>
+            <NumberText fontSize={fit.sum.fontSize} lines={fit.sum.lines} align="right" />
+            <NumberText {...fit.answer} align="right" />
             <ScaledText size="caption" color={theme.muted}>
               {time}
             </ScaledText>
@@ -85,5 +80,5 @@ export const HistoryRow = memo(function HistoryRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.small, marginTop: space.small },
   fill: { flex: 1 },
-  card: { flexDirection: 'column', alignItems: 'stretch', gap: space.tiny },
+  card: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { FittedWords } from '@/components/FittedWords';
 import { Glyph } from '@/components/Glyph';
-import { ScaledText } from '@/components/ScaledText';
-import { labelSize } from '@/services/layout';
-import { space, useLook } from '@/theme';
+import { fitKeyLabel, LINE_HEIGHT } from '@/services/layout';
+import { useLook } from '@/theme';
 import type { Size } from '@/types/geometry';
 
 import type { KeySpec } from './keySpec';
@@ -14,45 +15,33 @@ interface KeyLabelProps {
   color: string;
 }
 
-// Shares of the key's shorter side.
-const BASE_SHARE = 0.5;
-const SMALL_SIGN_SHARE = 0.64;
-const LARGEST_SHARE = 0.75;
-
-// Lexend draws these small and below the middle of the line.
-const SMALL_SIGN = /[+−×÷=.,]/;
-const SMALL_SIGN_LIFT = 0.08;
-
 export function KeyLabel({ spec, keySize, color }: KeyLabelProps): ReactElement {
   const { symbol, icon, caption } = spec;
-  const { fittedScale } = useLook();
-  const side = Math.min(keySize.width, keySize.height);
-  const isSmallSign = SMALL_SIGN.test(symbol ?? '');
-  const share = isSmallSign ? SMALL_SIGN_SHARE : BASE_SHARE;
-  const size = side * Math.min(share * fittedScale, LARGEST_SHARE);
+  const { size, lift, captionSize } = fitKeyLabel(spec, keySize, useLook().fittedScale);
 
   return (
     <>
-      {icon && <Glyph icon={icon} color={color} size={caption ? size * 0.65 : size} />}
+      {icon && <Glyph icon={icon} color={color} size={size} />}
       {caption && (
-        <ScaledText
-          size={labelSize(caption, keySize.width - space.medium, size * 0.45)}
-          weight="heavy"
-          color={color}
-        >
+        <FittedWords size={captionSize} weight="heavy" color={color} style={styles.line}>
           {caption}
-        </ScaledText>
+        </FittedWords>
       )}
       {symbol && (
-        <ScaledText
+        <FittedWords
           size={size}
           weight="heavy"
           color={color}
-          style={{ bottom: isSmallSign ? size * SMALL_SIGN_LIFT : 0 }}
+          style={[styles.line, { height: Math.ceil(size * LINE_HEIGHT), bottom: lift }]}
         >
           {symbol}
-        </ScaledText>
+        </FittedWords>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as the key, so that no glyph that overhangs is at the edge of its line.
+  line: { alignSelf: 'stretch', textAlign: 'center' },
+});

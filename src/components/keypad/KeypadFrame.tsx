@@ -26,7 +26,7 @@ export function KeypadFrame({ title, layout, panel, keypad }: KeypadFrameProps):
 
   return (
     <View style={[styles.fill, { marginTop: area.y, marginLeft: area.x, width: area.width }]}>
-      {contentHeight > area.height ? (
+      {contentHeight > Math.ceil(area.height) ? (
         <ScrollView contentContainerStyle={{ height: contentHeight }}>{content}</ScrollView>
       ) : (
         content

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FittedNumber } from '@/components/FittedNumber';
 import { useContentWidth } from '@/hooks/useContentWidth';
-import { SMALLEST_DISPLAY_SIZE } from '@/services/layout';
-import { radius, space, stroke, useLook } from '@/theme';
+import { radius, space, stroke, typeSize, useLook } from '@/theme';
 
 export function TextSizePreview(): ReactElement {
   const { theme } = useLook();
@@ -16,7 +15,7 @@ export function TextSizePreview(): ReactElement {
         text="123.4"
         rounded={false}
         width={width}
-        baseSize={SMALLEST_DISPLAY_SIZE}
+        baseSize={2 * typeSize.heading}
       />
     </View>
   );

@@ -1,8 +1,10 @@
 import { LINE_HEIGHT, numberWidthInEm, widthInEm } from './textWidth';
 
 const SMALLEST_SHARE = 0.6;
+/** Text that must be small either way takes another line only to be this much larger. */
+const WORTH_A_LINE = 1.15;
 /** The room that the ≈ mark takes before a number, in em. */
-export const ROUNDING_MARK_EM = 0.72;
+export const ROUNDING_MARK_EM = 0.7;
 
 export interface TextFit {
   readonly fontSize: number;
@@ -37,9 +39,11 @@ export function heightOf({ fontSize, lines }: TextFit): number {
  */
 function piecesOf(text: string, groupMark: string): string[] {
   return text
-    .replace(/[.,]\d{5,}/g, (decimals) => decimals.replace(/\d{3}(?=\d\d)/g, '$&\n'))
+    .replace(/([.,]\d\d)(\d+)(?=\d\d)/g, (_, first: string, more: string) =>
+      [first, ...more].join('\n')
+    )
     .replace(/\d(?=e)/g, '$&\n')
-    .replaceAll(' ', '\n ')
+    .replace(/(.) /g, '$1\n ')
     .replaceAll(groupMark, '$&\n')
     .split('\n');
 }
@@ -67,11 +71,20 @@ function bestWrap(pieces: readonly Piece[], room: TextRoom, besideEm: number): T
     const fontSize = Math.min(cap, Math.floor(width / (widestEm + besideEm)));
     const isAsShort = lines.length === best.lines.length;
     if (widestEm >= limitEm || (!isAsShort && cap <= best.fontSize)) return best;
-    if (isAsShort || fontSize > best.fontSize) {
+    if (isAsShort || fontSize >= Math.min(wantedSize, best.fontSize * WORTH_A_LINE)) {
       best = { fontSize, lines: lines.map(({ text }) => text) };
     }
     limitEm = widestEm;
   }
+}
+
+/** A number on as few lines as hold it at the wanted size, and smaller only if none do. */
+export function wrapNumber(text: string, options: FitOptions): TextFit {
+  const pieces = piecesOf(text, options.groupMark).map((piece) => ({
+    text: piece,
+    em: numberWidthInEm(piece),
+  }));
+  return bestWrap(pieces, options, options.rounded ? ROUNDING_MARK_EM : 0);
 }
 
 /**
@@ -79,7 +92,7 @@ function bestWrap(pieces: readonly Piece[], room: TextRoom, besideEm: number): T
  * digit groups or words, and if the lines still do not fit it shrinks until they do.
  */
 export function fitText(text: string, options: FitOptions): TextFit {
-  const { width, height = Infinity, fontSize, groupMark, rounded } = options;
+  const { width, height = Infinity, fontSize, rounded } = options;
   const markEm = rounded ? ROUNDING_MARK_EM : 0;
   const oneLineSize = Math.floor(
     Math.min(width / (numberWidthInEm(text) + markEm), height / LINE_HEIGHT)
@@ -87,11 +100,7 @@ export function fitText(text: string, options: FitOptions): TextFit {
   const smallest = fontSize * SMALLEST_SHARE;
   if (oneLineSize >= smallest) return { fontSize: Math.min(fontSize, oneLineSize), lines: [text] };
 
-  const pieces = piecesOf(text, groupMark).map((piece) => ({
-    text: piece,
-    em: numberWidthInEm(piece),
-  }));
-  return bestWrap(pieces, { width, height, fontSize: smallest }, markEm);
+  return wrapNumber(text, { ...options, fontSize: smallest });
 }
 
 /** Fits a sentence: it wraps between words, and shrinks only if its lines do not fit. */

@@ -26,7 +26,7 @@ const ALLOWANCE = 1.02;
 
 /** The tightest line that holds a comma's tail and a y: phones clip text to its line box. */
 export const LINE_HEIGHT = 1.22;
-/** Added after each character of a number, in em. Without it, 22 and 74 touch. */
+/** Added after each character of a number, in em. Without it, the feet of 22 all but touch. */
 export const NUMBER_TRACKING = 0.04;
 
 export function widthInEm(text: string): number {
