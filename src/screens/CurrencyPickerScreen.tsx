@@ -1,15 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useCallback, useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
-import { PickerRow } from '@/components/converter/PickerRow';
+import { PickerList } from '@/components/converter/PickerList';
 import { SearchField } from '@/components/converter/SearchField';
-import { EmptyNote } from '@/components/EmptyNote';
-import { SectionTitle } from '@/components/SectionTitle';
 import { TitledScreen } from '@/components/TitledScreen';
 import { useAnnounce } from '@/hooks/useAnnounce';
-import { useColumnStyle } from '@/hooks/useColumnStyle';
-import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { pickerItems } from '@/services/currencies/search';
 import { useStore } from '@/store';
 import type { StackRoutes } from '@/types/routes';
@@ -19,9 +14,11 @@ type CurrencyPickerProps = NativeStackScreenProps<StackRoutes, 'CurrencyPicker'>
 export function CurrencyPickerScreen({ navigation, route }: CurrencyPickerProps): ReactElement {
   const { side } = route.params;
   const [query, setQuery] = useState('');
-  const favourites = useStore(({ converter }) => converter.favourites);
   const announce = useAnnounce();
-  const keyboardHeight = useKeyboardHeight();
+  // As they were on opening, so that a row stays under the finger that stars it.
+  const [favourites] = useState(() => useStore.getState().converter.favourites);
+  const items = useMemo(() => pickerItems(query, favourites), [query, favourites]);
+  const currentCode = useStore(({ converter }) => converter[side]);
 
   const choose = useCallback(
     (code: string) => {
@@ -38,30 +35,7 @@ export function CurrencyPickerScreen({ navigation, route }: CurrencyPickerProps)
       onBack={navigation.goBack}
     >
       <SearchField query={query} onChange={setQuery} />
-      <FlatList
-        // A new search starts at the top, and draws one screenful before the rest.
-        key={query}
-        data={pickerItems(query, favourites)}
-        keyExtractor={(item) => (typeof item === 'string' ? item : item.code)}
-        renderItem={({ item }) =>
-          typeof item === 'string' ? (
-            <SectionTitle title={item} />
-          ) : (
-            <PickerRow currency={item} onChoose={choose} />
-          )
-        }
-        initialNumToRender={10}
-        windowSize={7}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={useColumnStyle()}
-        ListFooterComponent={<View testID="keyboard-room" style={{ height: keyboardHeight }} />}
-        ListEmptyComponent={
-          <EmptyNote
-            title="No matching currency"
-            advice="Try a code such as EUR, or part of a name."
-          />
-        }
-      />
+      <PickerList items={items} currentCode={currentCode} onChoose={choose} />
     </TitledScreen>
   );
 }

@@ -27,8 +27,8 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
     <View style={[styles.field, { width: useContentWidth() }]}>
       <TextInput
         testID="currency-search"
-        aria-label="Search by code or name"
-        placeholder="Code or name"
+        aria-label="Search by code, name or country"
+        placeholder="Name or country"
         placeholderTextColor={theme.muted}
         value={query}
         onChangeText={onChange}
