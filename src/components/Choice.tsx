@@ -1,9 +1,8 @@
-import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { paint, radius, space, type Face } from '@/theme';
+import { GLYPH_SIZE, paint, radius, space, stroke, type Face } from '@/theme';
 
 import { Glyph } from './Glyph';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -22,7 +21,11 @@ export function Choice({ isChosen, face, style, children, ...props }: ChoiceProp
       aria-checked={isChosen}
       style={[styles.choice, paint(face), style]}
     >
-      <Glyph icon={isChosen ? CircleCheck : Circle} color={face.ink} />
+      {isChosen ? (
+        <Glyph icon={CircleCheck} color={face.ink} />
+      ) : (
+        <View style={[styles.ring, { borderColor: face.ink }]} />
+      )}
       {children}
     </Touchable>
   );
@@ -34,5 +37,13 @@ const styles = StyleSheet.create({
     gap: space.tiny,
     padding: space.small,
     borderRadius: radius.large,
+  },
+  // The tick's empty circle. A screen has many, and a view costs a fraction of an icon.
+  ring: {
+    width: GLYPH_SIZE - 2,
+    height: GLYPH_SIZE - 2,
+    margin: 1,
+    borderRadius: GLYPH_SIZE / 2,
+    borderWidth: stroke.medium,
   },
 });

@@ -1,11 +1,24 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { Choice } from '@/components/Choice';
 import { ScaledText } from '@/components/ScaledText';
 import { useColumnCount } from '@/hooks/useColumnCount';
 import { useStore } from '@/store';
-import { faceOf, paint, PALETTES, radius, space, stroke, typeSize, type Theme } from '@/theme';
+import {
+  faceOf,
+  LookContext,
+  paint,
+  PALETTES,
+  radius,
+  space,
+  stroke,
+  typeSize,
+  useLook,
+  type Look,
+  type Theme,
+} from '@/theme';
 
 import { cellStyle, ChoiceGrid } from './ChoiceGrid';
 import { SETTING_TITLES } from './settingWords';
@@ -18,27 +31,41 @@ const SAMPLE_KEYS = [
 ] as const;
 const SAMPLE_SIZE = 36;
 
-const SampleKeys = memo(function SampleKeys({ theme }: { theme: Theme }): ReactElement {
+const Swatch = memo(function Swatch({ theme }: { theme: Theme }): ReactElement {
   return (
-    <View style={styles.samples}>
-      {SAMPLE_KEYS.map(({ symbol, kind }) => {
-        const face = faceOf(theme, kind);
-        return (
-          <View key={kind} style={[styles.sample, kind !== 'plain' && styles.round, paint(face)]}>
-            <ScaledText size={typeSize.body} weight="heavy" color={face.ink}>
-              {symbol}
-            </ScaledText>
-          </View>
-        );
-      })}
-    </View>
+    <>
+      <View style={styles.samples}>
+        {SAMPLE_KEYS.map(({ symbol, kind }) => {
+          const face = faceOf(theme, kind);
+          return (
+            <View key={kind} style={[styles.sample, kind !== 'plain' && styles.round, paint(face)]}>
+              <ScaledText size={typeSize.body} weight="heavy" color={face.ink}>
+                {symbol}
+              </ScaledText>
+            </View>
+          );
+        })}
+      </View>
+      <ScaledText weight="heavy" color={theme.foreground} style={styles.name}>
+        {theme.name}
+      </ScaledText>
+    </>
   );
 });
+
+/** The look without its theme, so that a change of theme does not draw the swatches again. */
+function useSwatchLook(): Look {
+  const look = { ...useLook(), theme: PALETTES.high_contrast };
+  const [kept, keep] = useState(look);
+  if (!shallow(look, kept)) keep(look);
+  return kept;
+}
 
 /** Each swatch is drawn in its own theme. */
 export function ThemeSetting(): ReactElement {
   const chosen = useStore(({ settings }) => settings.themeId);
   const changeSetting = useStore((state) => state.changeSetting);
+  const swatchLook = useSwatchLook();
   const columns = useColumnCount(
     ALL_THEMES.map(({ name }) => name),
     [2]
@@ -59,10 +86,9 @@ export function ThemeSetting(): ReactElement {
             theme.id === chosen && [styles.chosen, { borderColor: theme.accent }],
           ]}
         >
-          <SampleKeys theme={theme} />
-          <ScaledText weight="heavy" color={theme.foreground} style={styles.name}>
-            {theme.name}
-          </ScaledText>
+          <LookContext value={swatchLook}>
+            <Swatch theme={theme} />
+          </LookContext>
         </Choice>
       ))}
     </ChoiceGrid>
