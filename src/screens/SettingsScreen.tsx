@@ -1,7 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { SectionTitle } from '@/components/SectionTitle';
@@ -9,13 +8,16 @@ import { ProfilesLink } from '@/components/settings/ProfilesLink';
 import { RangeSetting } from '@/components/settings/RangeSetting';
 import { RatesSetting } from '@/components/settings/RatesSetting';
 import { SegmentedSetting } from '@/components/settings/SegmentedSetting';
+import { SettingsFrame } from '@/components/settings/SettingsFrame';
+import { SoundSetting } from '@/components/settings/SoundSetting';
+import { SteadyLine } from '@/components/settings/SteadyLine';
 import { TextSizePreview } from '@/components/settings/TextSizePreview';
 import { ThemeSetting } from '@/components/settings/ThemeSetting';
 import { ToggleSetting } from '@/components/settings/ToggleSetting';
-import { TitledScreen } from '@/components/TitledScreen';
-import { useColumnStyle } from '@/hooks/useColumnStyle';
+import { useContentWidth } from '@/hooks/useContentWidth';
 import { FEEDBACK_MS_RANGE, FONT_SCALE_RANGE } from '@/services/settings';
 import { useStore } from '@/store';
+import { giveSample } from '@/store/feedback';
 import { space } from '@/theme';
 import {
   HAPTIC_LEVELS,
@@ -27,48 +29,57 @@ import {
 export function SettingsScreen(): ReactElement {
   const askToClearHistory = useStore((state) => state.askToClearHistory);
   const askToResetSettings = useStore((state) => state.askToResetSettings);
+  const width = useContentWidth();
   return (
-    <TitledScreen title="Settings">
-      <ScrollView contentContainerStyle={useColumnStyle(space.large)}>
-        <ProfilesLink />
+    <SettingsFrame
+      top={
+        <>
+          <ProfilesLink />
+          <SteadyLine texts={['Appearance']} size="heading" width={width} extraHeight={space.large}>
+            <SectionTitle title="Appearance" />
+          </SteadyLine>
+          <RangeSetting name="fontScale" range={FONT_SCALE_RANGE} />
+        </>
+      }
+    >
+      <TextSizePreview />
+      <ThemeSetting />
+      <SegmentedSetting name="highlightIntensity" options={HIGHLIGHT_LEVELS} />
+      <ToggleSetting name="simplifiedUi" hint="Hides History and Copy on the Calculator" />
+      <ToggleSetting name="twoDecimals" hint="Shows answers to two places, such as ≈18.68" />
 
-        <SectionTitle title="Appearance" />
-        <RangeSetting name="fontScale" range={FONT_SCALE_RANGE} />
-        <TextSizePreview />
-        <ThemeSetting />
-        <SegmentedSetting name="highlightIntensity" options={HIGHLIGHT_LEVELS} />
-        <ToggleSetting name="simplifiedUi" hint="Hides History and Copy on the Calculator" />
-        <ToggleSetting name="twoDecimals" hint="Shows answers to two places, such as ≈18.68" />
+      <SectionTitle title="Sensory" />
+      <SegmentedSetting
+        name="haptics"
+        options={HAPTIC_LEVELS}
+        onChosen={() => giveSample('haptics')}
+      />
+      <SoundSetting />
+      <ToggleSetting name="reduceMotion" />
+      <RangeSetting name="feedbackMs" range={FEEDBACK_MS_RANGE} />
 
-        <SectionTitle title="Sensory" />
-        <SegmentedSetting name="haptics" options={HAPTIC_LEVELS} />
-        <ToggleSetting name="soundsOn" />
-        <ToggleSetting name="reduceMotion" />
-        <RangeSetting name="feedbackMs" range={FEEDBACK_MS_RANGE} />
+      <SectionTitle title="Safety" />
+      <ToggleSetting name="confirmClear" />
+      <ToggleSetting name="confirmSwap" />
+      <SegmentedSetting name="longPress" options={LONG_PRESS_SPEEDS} />
+      <SegmentedSetting name="repeatGuardMs" options={REPEAT_GUARDS_MS} />
 
-        <SectionTitle title="Safety" />
-        <ToggleSetting name="confirmClear" />
-        <ToggleSetting name="confirmSwap" />
-        <SegmentedSetting name="longPress" options={LONG_PRESS_SPEEDS} />
-        <SegmentedSetting name="repeatGuardMs" options={REPEAT_GUARDS_MS} />
+      <SectionTitle title="Currencies" />
+      <RatesSetting />
 
-        <SectionTitle title="Currencies" />
-        <RatesSetting />
-
-        <SectionTitle title="Data" />
-        <ActionButton
-          testID="settings-clear-history"
-          label="Clear history"
-          icon={Trash}
-          onPress={askToClearHistory}
-        />
-        <ActionButton
-          testID="settings-reset"
-          label="Reset settings"
-          icon={RotateCcw}
-          onPress={askToResetSettings}
-        />
-      </ScrollView>
-    </TitledScreen>
+      <SectionTitle title="Data" />
+      <ActionButton
+        testID="settings-clear-history"
+        label="Clear history"
+        icon={Trash}
+        onPress={askToClearHistory}
+      />
+      <ActionButton
+        testID="settings-reset"
+        label="Reset settings"
+        icon={RotateCcw}
+        onPress={askToResetSettings}
+      />
+    </SettingsFrame>
   );
 }

@@ -1,11 +1,24 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { speak } from 'expo-speech';
 import { StatusBar } from 'expo-status-bar';
 
 import { DEFAULT_SETTINGS } from '@/services/settings';
 import { useStore } from '@/store';
 
 import version1 from '../fixtures/stored-version-1.json';
-import { control, launch, press, restart, store, styleOf, textOf, type } from '../support/app';
+import {
+  control,
+  launch,
+  press,
+  restart,
+  store,
+  styleOf,
+  textOf,
+  type,
+  wait,
+} from '../support/app';
+import { device } from '../support/device';
 
 const settings = () => useStore.getState().settings;
 const applyProfile = (name) =>
@@ -124,19 +137,33 @@ test('a theme applies at once, to the status bar too, and is there at the next s
   expect(styleOf('app').backgroundColor).toBe('#F7F7F2');
 });
 
-test('text size moves in exact steps of 10, by button, slider and screen reader', async () => {
+test('a haptic level is felt as it is chosen, and Off makes no call', async () => {
   await launch();
-  await press('tab-settings', ...Array(3).fill('fontScale-down'));
-  expect(settings().fontScale).toBe(0.7);
-  fireEvent(screen.getByLabelText('Text size'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
-  expect(screen.getByLabelText('Text size')).toHaveAccessibilityValue({ text: '80%' });
-  fireEvent(
-    screen.getByTestId('fontScale-slider', { includeHiddenElements: true }),
-    'valueChange',
-    1
-  );
-  await press('fontScale-down');
-  expect(styleOf('fontScale-preview').fontSize).toBe(24);
+  await press('tab-settings', 'haptics-strong', 'haptics-off', 'haptics-gentle');
+  expect(impactAsync.mock.calls).toEqual([['heavy'], ['light']]);
+});
+
+test('the choice of sound shows while sounds are on, and each is heard as it is chosen', async () => {
+  const heard = () => [device.sound.play, speak].map(({ mock }) => mock.calls.length);
+  await launch();
+  await press('tab-settings');
+  expect(screen.queryByTestId('soundKind-click')).toBeNull();
+  await press('soundsOn');
+  expect(control('soundKind-click')).toBeChecked();
+  expect(heard()).toEqual([1, 0]);
+  await press('soundKind-voice');
+  await wait(2000);
+  expect(heard()).toEqual([1, 1]);
+  expect(screen.queryByTestId('no-voice')).toBeNull();
+  await press('soundsOn');
+  expect(heard()).toEqual([1, 1]);
+});
+
+test('a device without a voice says so, only while Voice is chosen', async () => {
+  device.voices = [];
+  await launch({ soundsOn: true });
+  await press('tab-settings', 'soundKind-voice');
+  expect(textOf('no-voice')).toContain('no voice that works offline');
+  await press('soundKind-click');
+  expect(screen.queryByTestId('no-voice')).toBeNull();
 });

@@ -10,12 +10,14 @@ import type { AccessProfile } from '@/types/settings';
 
 import { PROFILE_TITLES, summarise } from './settingWords';
 
+const ABOUT_CUSTOM = 'As you last changed them in Settings';
+
 export function ProfileChoice({ profile }: { profile: AccessProfile }): ReactElement {
   const isChosen = useStore(({ settings }) => settings.activeProfile === profile);
   const values = useStore(({ customSettings }) => valuesOfProfile(profile, customSettings));
   const applyProfile = useStore((state) => state.applyProfile);
   const face = faceOf(useLook().theme, isChosen ? 'primary' : 'plain');
-  const summary = summarise(values);
+  const summary = [...(profile === 'custom' ? [ABOUT_CUSTOM] : []), ...summarise(values)];
 
   return (
     <Choice

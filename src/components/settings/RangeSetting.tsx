@@ -1,26 +1,24 @@
-import Slider from '@react-native-community/slider';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
-import { ScaledText } from '@/components/ScaledText';
 import { announcements } from '@/services/announcements';
 import { announce } from '@/services/feedback';
-import { SMALLEST_TARGET } from '@/services/layout';
 import type { SettingRange } from '@/services/settings';
 import { useStore } from '@/store';
-import { space, useLook } from '@/theme';
+import { space } from '@/theme';
 
+import { RangeTitle, SteadyRangeTitle } from './RangeTitle';
 import { SETTING_TITLES, valueInWords } from './settingWords';
+import { SliderTrack } from './SliderTrack';
 
 interface RangeSettingProps {
   name: 'fontScale' | 'feedbackMs';
   range: SettingRange;
 }
 
-const THUMB_SIZE = 32;
 const ARROW_STEPS: Record<string, number> = {
   ArrowRight: 1,
   ArrowUp: 1,
@@ -28,19 +26,15 @@ const ARROW_STEPS: Record<string, number> = {
   ArrowDown: -1,
 };
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-// Props of the library's web slider, which its types leave out.
-const WEB_SLIDER = {
-  thumbSize: THUMB_SIZE,
-  thumbStyle: { marginVertical: (SMALLEST_TARGET - THUMB_SIZE) / 2 },
-  trackHeight: space.small,
-};
 
 /** A slider, between − and + buttons for those who find dragging hard. */
 export function RangeSetting({ name, range }: RangeSettingProps): ReactElement {
-  const { theme } = useLook();
   const value = useStore(({ settings }) => settings[name]);
   const changeSetting = useStore((state) => state.changeSetting);
   const title = SETTING_TITLES[name];
+  const Title = name === 'fontScale' ? SteadyRangeTitle : RangeTitle;
+  // Zero is the widest digit.
+  const longestValue = valueInWords(name, range.max).replace(/\d/g, '0');
 
   // Screen readers take only whole numbers, so the slider counts steps.
   const positionOf = (amount: number): number => Math.round((amount - range.min) / range.step);
@@ -66,9 +60,7 @@ export function RangeSetting({ name, range }: RangeSettingProps): ReactElement {
 
   return (
     <View style={styles.field}>
-      <ScaledText>
-        {title}: <ScaledText weight="heavy">{valueInWords(name, value)}</ScaledText>
-      </ScaledText>
+      <Title title={title} value={valueInWords(name, value)} longestValue={longestValue} />
       <View style={styles.controls}>
         <ActionButton
           testID={`${name}-down`}
@@ -93,24 +85,12 @@ export function RangeSetting({ name, range }: RangeSettingProps): ReactElement {
           }
           style={styles.slider}
         >
-          <View aria-hidden>
-            <Slider
-              {...WEB_SLIDER}
-              testID={`${name}-slider`}
-              tapToSeek
-              step={1}
-              // From 1, since the library takes a value of 0 for no value.
-              minimumValue={1}
-              maximumValue={lastPosition + 1}
-              value={positionOf(value) + 1}
-              onValueChange={(position) => moveTo(position - 1)}
-              onSlidingComplete={(position) => moveTo(position - 1)}
-              minimumTrackTintColor={theme.accent}
-              maximumTrackTintColor={theme.edge}
-              thumbTintColor={theme.accent}
-              style={styles.track}
-            />
-          </View>
+          <SliderTrack
+            testID={`${name}-slider`}
+            position={positionOf(value)}
+            lastPosition={lastPosition}
+            onMove={moveTo}
+          />
         </View>
         <ActionButton
           testID={`${name}-up`}
@@ -128,5 +108,4 @@ const styles = StyleSheet.create({
   field: { gap: space.small },
   controls: { flexDirection: 'row', gap: space.medium },
   slider: { flex: 1 },
-  track: { height: SMALLEST_TARGET },
 });

@@ -16,11 +16,13 @@ type SegmentedName = 'highlightIntensity' | 'haptics' | 'soundKind' | 'longPress
 interface SegmentedSettingProps<Name extends SegmentedName> {
   name: Name;
   options: readonly Settings[Name][];
+  onChosen?: () => void;
 }
 
 export function SegmentedSetting<Name extends SegmentedName>({
   name,
   options,
+  onChosen,
 }: SegmentedSettingProps<Name>): ReactElement {
   const { theme } = useLook();
   const chosen = useStore(({ settings }) => settings[name]);
@@ -28,6 +30,11 @@ export function SegmentedSetting<Name extends SegmentedName>({
   const wordsFor = (option: Settings[Name]): string => valueInWords(name, option);
   const evenSplits = [options.length, options.length / 2].filter(Number.isInteger);
   const columns = useColumnCount(options.map(wordsFor), evenSplits);
+
+  function choose(option: Settings[Name]): void {
+    changeSetting(name, option);
+    onChosen?.();
+  }
 
   return (
     <ChoiceGrid title={SETTING_TITLES[name]}>
@@ -40,7 +47,7 @@ export function SegmentedSetting<Name extends SegmentedName>({
             label={`${SETTING_TITLES[name]}: ${wordsFor(option)}`}
             isChosen={option === chosen}
             face={face}
-            onPress={() => changeSetting(name, option)}
+            onPress={() => choose(option)}
             style={cellStyle(columns)}
           >
             <ScaledText weight="heavy" color={face.ink} style={styles.centred}>

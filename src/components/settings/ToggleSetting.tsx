@@ -12,13 +12,19 @@ interface ToggleSettingProps {
   name:
     'soundsOn' | 'reduceMotion' | 'confirmClear' | 'confirmSwap' | 'simplifiedUi' | 'twoDecimals';
   hint?: string;
+  onTurnedOn?: () => void;
 }
 
-export function ToggleSetting({ name, hint }: ToggleSettingProps): ReactElement {
+export function ToggleSetting({ name, hint, onTurnedOn }: ToggleSettingProps): ReactElement {
   const { theme } = useLook();
   const isOn = useStore(({ settings }) => settings[name]);
   const changeSetting = useStore((state) => state.changeSetting);
   const track = faceOf(theme, isOn ? 'primary' : 'plain');
+
+  function flip(): void {
+    changeSetting(name, !isOn);
+    if (!isOn) onTurnedOn?.();
+  }
 
   return (
     <Card
@@ -27,7 +33,7 @@ export function ToggleSetting({ name, hint }: ToggleSettingProps): ReactElement 
       aria-checked={isOn}
       label={SETTING_TITLES[name]}
       accessibilityHint={hint}
-      onPress={() => changeSetting(name, !isOn)}
+      onPress={flip}
     >
       <View style={styles.words}>
         <ScaledText>{SETTING_TITLES[name]}</ScaledText>
