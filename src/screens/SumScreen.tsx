@@ -44,7 +44,7 @@ export function SumScreen(): ReactElement {
                 onPress={bringBack}
               />
             )}
-            {rows.length > 0 && <ScaledText size="caption">Tap a number to change it.</ScaledText>}
+            {rows.length > 0 && <ScaledText size="caption">Tap a row to change it.</ScaledText>}
           </View>
         }
         ListFooterComponent={<SumAnswer sum={sum} width={width} />}

@@ -8,7 +8,13 @@ import { NumberRow } from '@/components/NumberRow';
 import { ScaledText } from '@/components/ScaledText';
 import { describeRow } from '@/services/announcements/calculatorWords';
 import { writeRow, type TotalledRow } from '@/services/calculator';
-import { fitText, numberWidthInEm, SMALLEST_TARGET, type TextFit } from '@/services/layout';
+import {
+  fitText,
+  numberWidthInEm,
+  SMALLEST_TARGET,
+  wrapNumber,
+  type TextFit,
+} from '@/services/layout';
 import { inWords, localise, withRoundingMark, writeValue } from '@/services/numbers';
 import { radius, space, stroke, typeSize, useLook } from '@/theme';
 
@@ -68,7 +74,7 @@ export const SumRow = memo(function SumRow(props: SumRowProps): ReactElement {
         {total && (
           <NumberRow
             rounded={false}
-            fit={fitText(localise(total, numberFormat), { ...room, fontSize: smallSize })}
+            fit={wrapNumber(localise(total, numberFormat), { ...room, fontSize: smallSize })}
           />
         )}
       </Card>

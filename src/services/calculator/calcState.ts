@@ -57,10 +57,6 @@ export function displayedNumber(calculation: Calculation): Entry | null {
   return !errorOf(calculation) && hasNumber(entry) ? entry : null;
 }
 
-export function isTyping(calculation: Calculation): boolean {
-  return displayedNumber(calculation)?.kind === 'typed';
-}
-
 /** The displayed number as locale-free decimal text, at 20 digits or at two decimals. */
 export function copyTextOf(calculation: Calculation, twoDecimals: boolean): string | null {
   const entry = displayedNumber(calculation);
@@ -70,7 +66,7 @@ export function copyTextOf(calculation: Calculation, twoDecimals: boolean): stri
   return fixed ?? toDecimal(value).toString();
 }
 
-export function pendingOperator({ sum, change }: Calculation): Operator | null {
+function pendingOperator({ sum, change }: Calculation): Operator | null {
   if (change) return draftRow(sum, change).operator;
   return sum.result || sum.failure ? null : (sum.terms.at(-1)?.operator ?? null);
 }
