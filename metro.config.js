@@ -8,6 +8,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: {
     experimentalImportSupport: true,
     // A module runs when it is first used, so that the keypad waits for no other screen's code.
+    // That holds for default imports only without live bindings, which `build:web` turns off.
     inlineRequires: true,
   },
 });
