@@ -53,3 +53,12 @@ test('more rows are drawn as the list is scrolled, and a search starts again wit
   search('a');
   expect(listedCodes()).toHaveLength(screenful);
 });
+
+test.each([
+  [1, 'Code, name or country'],
+  [1.5, 'Search'],
+])('at text size %s the empty field shows "%s", which it has room for', async (fontScale, hint) => {
+  await launch({ fontScale });
+  await press('tab-converter', 'to-currency');
+  expect(control('currency-search').props.placeholder).toBe(hint);
+});

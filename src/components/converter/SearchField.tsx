@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Glyph } from '@/components/Glyph';
 import { useContentWidth } from '@/hooks/useContentWidth';
-import { SMALLEST_TARGET } from '@/services/layout';
+import { SMALLEST_TARGET, widthInEm } from '@/services/layout';
 import {
   GLYPH_SIZE,
   radius,
@@ -16,19 +16,25 @@ import {
   useLook,
 } from '@/theme';
 
+const HINT = 'Code, name or country';
+const TEXT_INSET = GLYPH_SIZE + space.huge;
+const BESIDE_TEXT = TEXT_INSET + space.small + 2 * stroke.medium;
+
 interface SearchFieldProps {
   query: string;
   onChange: (query: string) => void;
 }
 
 export function SearchField({ query, onChange }: SearchFieldProps): ReactElement {
-  const { theme, fontScale } = useLook();
+  const { theme, fontScale, fittedScale } = useLook();
+  const width = useContentWidth();
+  const hintFits = widthInEm(HINT) * typeSize.body * fittedScale <= width - BESIDE_TEXT;
   return (
-    <View style={[styles.field, { width: useContentWidth() }]}>
+    <View style={[styles.field, { width }]}>
       <TextInput
         testID="currency-search"
         aria-label="Search by code, name or country"
-        placeholder="Name or country"
+        placeholder={hintFits ? HINT : 'Search'}
         placeholderTextColor={theme.muted}
         value={query}
         onChangeText={onChange}
@@ -59,7 +65,7 @@ const styles = StyleSheet.create({
   field: { alignSelf: 'center', justifyContent: 'center', marginBottom: space.tiny },
   input: {
     minHeight: SMALLEST_TARGET,
-    paddingLeft: GLYPH_SIZE + space.huge,
+    paddingLeft: TEXT_INSET,
     paddingRight: space.small,
     fontFamily: typeface.plain,
     borderRadius: radius.large,
