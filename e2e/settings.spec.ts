@@ -56,8 +56,6 @@ for (const [name, title, atFirst, atEnd] of [
       await stroke(page, start, [40, 5], [120, -50]);
       await hasValue(page, title, atEnd);
       expect(await pointOn(slider, 0.4)).toEqual(start);
-      // Chromium takes a tap just after a flick for a brake, and sends no click.
-      await page.waitForTimeout(1000);
       await stroke(page, await pointOn(slider, 0.02));
       await hasValue(page, title, name === 'fontScale' ? '50%' : '100 ms');
     });
