@@ -13,7 +13,8 @@ interface NoteProps {
 /** A quiet line of help above a number. */
 export const Note = memo(function Note({ words, fontSize, testID }: NoteProps): ReactElement {
   return (
-    <FittedWords testID={testID} size={fontSize} color={useLook().theme.muted}>
+    // Or TalkBack would skip it inside the display's button.
+    <FittedWords accessible testID={testID} size={fontSize} color={useLook().theme.muted}>
       {words}
     </FittedWords>
   );

@@ -12,9 +12,7 @@ import { SYSTEM_SCALE_CAP } from './scales';
 export interface Look {
   readonly theme: Theme;
   readonly fontScale: number;
-  /** The system's text scale, capped for text that has a fixed space. */
-  readonly systemScale: number;
-  /** Both scales together, as they act on text that has a fixed space. */
+  /** Ours and the system's together, as they act on text that has a fixed space. */
   readonly fittedScale: number;
   /** Both scales together, as they act on text that is free to wrap. */
   readonly flowingScale: number;
@@ -30,10 +28,9 @@ export function LookProvider({ children }: { children: ReactNode }): ReactElemen
   const [locale] = useLocales();
   const numberFormat = useMemo(() => numberFormatOf(locale!), [locale]);
   const look = useMemo(() => {
-    const systemScale = Math.min(deviceScale, SYSTEM_SCALE_CAP.fitted);
-    const fittedScale = fontScale * systemScale;
+    const fittedScale = fontScale * Math.min(deviceScale, SYSTEM_SCALE_CAP.fitted);
     const flowingScale = fontScale * Math.min(deviceScale, SYSTEM_SCALE_CAP.flowing);
-    return { theme, fontScale, systemScale, fittedScale, flowingScale, numberFormat };
+    return { theme, fontScale, fittedScale, flowingScale, numberFormat };
   }, [theme, fontScale, deviceScale, numberFormat]);
   return <LookContext value={look}>{children}</LookContext>;
 }

@@ -90,6 +90,7 @@ test('whatever the display holds, its parts fit together and the number can be r
       expect(parts.reduce((total, part) => total + part, above)).toBeLessThanOrEqual(
         room.height + 0.01
       );
+      expect(fit.sum.fontSize).toBeLessThanOrEqual(Math.max(20, fit.number.fontSize));
       expect(fit.number.lines.join('')).toBe(localise(shown.number.text, EN_US));
       expect(fit.number.fontSize).toBeGreaterThanOrEqual(Math.min(18, room.numberSize * 0.6));
     }),

@@ -16,8 +16,8 @@ interface StateBadgeProps {
 }
 
 // Shares of the size.
-const AIR = 0.1;
-const SYMBOL = 0.92;
+const AIR = 0.15;
+const SYMBOL = 0.8;
 const LIFT = 0.07;
 const FRAME = 0.09;
 

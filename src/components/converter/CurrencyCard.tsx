@@ -1,9 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Glyph } from '@/components/Glyph';
 import { ScaledText } from '@/components/ScaledText';
 import type { TouchableProps } from '@/components/Touchable';
 import { NO_RATE } from '@/services/converter';
@@ -18,8 +16,7 @@ const BESIDE_NAME = FLAG_SIZE.width + SMALLEST_TARGET + 4 * space.small;
 
 interface CurrencyCardProps extends Omit<TouchableProps, 'label'> {
   currency: Currency;
-  icon?: LucideIcon;
-  /** The width of the card's row, of which one button or icon takes a part. */
+  /** The width of the card's row, of which one button takes a part. */
   rowWidth: number;
 }
 
@@ -28,12 +25,7 @@ export function describeCurrency({ code, name }: Currency, hasRate: boolean): st
 }
 
 /** A currency in a list, as high as its name needs. */
-export function CurrencyCard({
-  currency,
-  icon,
-  rowWidth,
-  ...props
-}: CurrencyCardProps): ReactElement {
+export function CurrencyCard({ currency, rowWidth, ...props }: CurrencyCardProps): ReactElement {
   const { code, name, flag } = currency;
   const { theme, flowingScale } = useLook();
   const hasRate = useStore(({ snapshot }) => code in snapshot.rates);
@@ -63,7 +55,6 @@ export function CurrencyCard({
           </ScaledText>
         )}
       </View>
-      {icon && !isStacked && <Glyph icon={icon} color={color} />}
     </Card>
   );
 }

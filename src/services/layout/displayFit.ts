@@ -2,7 +2,7 @@ import { localise, type NumberFormat, type WrittenNumber } from '@/services/numb
 import type { Size } from '@/types/geometry';
 
 import { SMALLEST_TARGET } from './keypadLayout';
-import { fitLastNumber, fitSum, sizeToKeepLines, type SumFit } from './sumFit';
+import { fitLastNumber, fitSum, sizeToKeepLines, SMALLEST_SUM_SIZE, type SumFit } from './sumFit';
 import { fitText, fitWords, heightOf, type TextFit } from './textFit';
 
 /** The room inside the display, and the sizes that its parts would like. */
@@ -72,6 +72,7 @@ export function fitDisplay(
   const sumInset = sumInsetFor(room, content);
   const height = room.height - sumInset.top - (isNarrow ? state : 0);
   const sumRoom = { width: width - sumInset.left, fontSize: room.sumSize };
+  let sumSize = room.sumSize;
 
   const text = localise(content.number.text, format);
   const fitNumber = (taken: number): TextFit =>
@@ -99,12 +100,14 @@ export function fitDisplay(
 
   if (content.note?.kind === 'refusal') {
     const before = fitSum(content.sum, { ...sumRoom, height: sumEnd + spare }, format);
-    sumRoom.fontSize = sizeToKeepLines(before, sumEnd + Math.max(0, spare - noteHeight));
+    sumSize = sizeToKeepLines(before, sumEnd + Math.max(0, spare - noteHeight));
   }
   if (noteHeight > spare) number = fitNumber(sumEnd + noteHeight);
   if (number.fontSize < READABLE_NUMBER_SIZE) number = fitNumber(firstLine + noteHeight);
 
   const sumHeight = height - rowHeight(number) - noteHeight;
-  const sum = fitSum(content.sum, { ...sumRoom, height: sumHeight }, format);
+  // The sum is never the larger of the two, or it would be taken for the answer.
+  const fontSize = Math.min(sumSize, Math.max(number.fontSize, SMALLEST_SUM_SIZE));
+  const sum = fitSum(content.sum, { ...sumRoom, height: sumHeight, fontSize }, format);
   return { number, sum, note, sumInset };
 }

@@ -4,7 +4,7 @@ import { heightOf, wrapNumber, type TextFit, type TextRoom } from './textFit';
 import { LINE_HEIGHT, numberWidthInEm } from './textWidth';
 
 const EARLIER = '…';
-const SMALLEST_SUM_SIZE = 20;
+export const SMALLEST_SUM_SIZE = 20;
 const EARLIER_EM = numberWidthInEm(EARLIER);
 
 export interface SumFit extends TextFit {
