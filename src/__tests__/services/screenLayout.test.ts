@@ -136,6 +136,12 @@ describe.each(WINDOWS)('%d×%d', (...window) => {
     }
   });
 
+  test('at 100% an everyday price is on one line, beside its operator', () => {
+    const price = { number: { text: '1999.99', rounded: false }, sum: '1 + 1999.99', note: null };
+    const fit = fitDisplay(calculator(window, 1).display, { ...price, hasState: true }, EN_US);
+    expect(fit.number.lines).toEqual(['1,999.99']);
+  });
+
   test('words on buttons grow with the text size, and never shrink as it rises', () => {
     const rows = SCALES.map((scale) => {
       const { tool, toolTextSize, key } = calculator(window, scale);

@@ -37,8 +37,8 @@ const SIDE_TOOL_WIDTH = 72;
 const LEAST_HEIGHT_UNDER_TOOLS = 160;
 const BRING_BACK_EM = 9.5;
 const NARROW_WIDTH = 200;
-/** A display holds at least this many em at the base size: three digits. */
-const LEAST_WIDTH_EM = 2.2;
+/** In em of the base size. At 100%, a price such as 1,999.99 then stays on one line. */
+const LEAST_WIDTH_EM = 3.25;
 
 function shapeFor(area: Size): KeypadShape & { rows: 4 | 5 } {
   if (!isWide(area)) return UPRIGHT;
