@@ -2,7 +2,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
-import { useSumActions } from '@/components/sum/useSumActions';
+import { useSumActions } from '@/hooks/useSumActions';
 import { fitButtons, placeBringBack, type CalculatorLayout } from '@/services/layout';
 import { useStore } from '@/store';
 import { selectCanBringBack } from '@/store/slices/calculatorSlice';

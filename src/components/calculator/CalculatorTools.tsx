@@ -5,15 +5,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
-import { useCopy } from '@/hooks/useCopy';
+import { useCalculatorActions } from '@/hooks/useCalculatorActions';
 import { fitButtons, type CalculatorLayout } from '@/services/layout';
-import { useStore } from '@/store';
-import { selectCopyText } from '@/store/slices/calculatorSlice';
 
 export function CalculatorTools({ layout }: { layout: CalculatorLayout }): ReactElement {
   const { gap, hasToolsBeside, tool, toolTextSize } = layout;
   const navigation = useNavigation();
-  const copy = useCopy();
+  const { copy } = useCalculatorActions();
   const fit = fitButtons(['History', 'Copy'], tool, toolTextSize);
 
   return (
@@ -30,7 +28,7 @@ export function CalculatorTools({ layout }: { layout: CalculatorLayout }): React
         testID="calc-copy"
         label="Copy"
         icon={Copy}
-        onPress={() => void copy(selectCopyText(useStore.getState()))}
+        onPress={copy}
       />
     </View>
   );

@@ -6,23 +6,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { useConverterActions } from '@/hooks/useConverterActions';
-import { useCopy } from '@/hooks/useCopy';
-import { convert } from '@/services/converter';
 import { fitButtons, type ConverterLayout } from '@/services/layout';
-import { useStore } from '@/store';
 
 import { ConverterSide } from './ConverterSide';
 import { RatesStatus } from './RatesStatus';
 
 export function ConverterPanel({ layout }: { layout: ConverterLayout }): ReactElement {
-  const { swap, clear } = useConverterActions();
-  const copy = useCopy();
+  const { swap, clear, copy } = useConverterActions();
   const fit = fitButtons(['Clear', 'Swap', 'Copy'], layout.button, layout.textSize);
-
-  function copyResult(): void {
-    const { converter, snapshot } = useStore.getState();
-    void copy(convert(converter, snapshot.rates).decimalText);
-  }
 
   return (
     <>
@@ -51,7 +42,7 @@ export function ConverterPanel({ layout }: { layout: ConverterLayout }): ReactEl
           label="Copy result"
           text="Copy"
           icon={Copy}
-          onPress={copyResult}
+          onPress={copy}
         />
       </View>
       <ConverterSide side="toCode" layout={layout} />

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { useAnnounce } from '@/hooks/useAnnounce';
 import { announcements } from '@/services/announcements';
 import { announce } from '@/services/feedback';
 import { useStore } from '@/store';
 import { useLook } from '@/theme';
+
+import { useAnnounce } from './useAnnounce';
 
 interface SumActions {
   readonly change: (index: number) => void;
