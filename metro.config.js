@@ -1,5 +1,3 @@
-const { join } = require('node:path');
-
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -13,21 +11,10 @@ config.transformer.getTransformOptions = async () => ({
   },
 });
 
-const KEYPAD = join(__dirname, 'src/components/keypad');
-
 config.resolver.resolveRequest = (context, name, platform) => {
   // The flags' folder has a package.json of its own, which makes Metro warn about every flag.
   if (name.startsWith('country-flag-icons/')) {
     return { type: 'sourceFile', filePath: require.resolve(name) };
-  }
-  // The keypad uses only Reanimated's CSS part, and the main entry would put all the rest in the
-  // first screen's file. Phones keep that entry, which sets up the native side.
-  if (
-    name === 'react-native-reanimated' &&
-    platform === 'web' &&
-    context.originModulePath.startsWith(KEYPAD)
-  ) {
-    return context.resolveRequest(context, `${name}/lib/module/css`, platform);
   }
   return context.resolveRequest(context, name, platform);
 };

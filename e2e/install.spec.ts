@@ -125,7 +125,7 @@ test.describe('before the worker holds the files', () => {
   test.use({ serviceWorkers: 'block' });
 
   test('a screen whose code did not arrive opens at the next try', async ({ app, page }) => {
-    await page.route('**/laterScreens-*.js', (route) => route.abort());
+    await page.route('**/laterParts-*.js', (route) => route.abort());
     await app.open();
     await app.type('12*3=');
     await app.click('open-history');

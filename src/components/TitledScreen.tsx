@@ -12,7 +12,7 @@ import { ScaledText } from './ScaledText';
 interface TitledScreenProps {
   title: string;
   onBack?: () => void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function TitledScreen({ title, onBack, children }: TitledScreenProps): ReactElement {

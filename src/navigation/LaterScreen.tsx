@@ -1,30 +1,29 @@
-import type { Route } from '@react-navigation/native';
+import { useNavigation, type Route } from '@react-navigation/native';
 import { createElement, useEffect, type ComponentType, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { create } from 'zustand';
 
-import type { LATER_SCREENS } from './laterScreens';
+import { TitledScreen } from '@/components/TitledScreen';
+
+import type { SCREENS } from './laterParts';
+import { loadLaterParts, useLaterParts } from './LaterPartsLoader';
 
 interface LaterScreenProps {
-  route: Route<keyof typeof LATER_SCREENS>;
+  route: Route<keyof typeof SCREENS>;
 }
 
-// Not React.lazy, which blanks a screen for 300 ms and never tries a failed load again.
-const useLaterScreens = create<typeof LATER_SCREENS | null>(() => null);
-
-/** On the web, every screen but the calculator is in a second file, which this fetches. */
-export async function loadLaterScreens(): Promise<void> {
-  useLaterScreens.setState((await import('./laterScreens')).LATER_SCREENS);
-}
-
-/** The screen that its route names. If its code cannot be had, the crash screen offers a way back. */
-export function LaterScreen(props: LaterScreenProps): ReactElement | null {
-  const screens = useLaterScreens();
+/** If the code cannot be had, the crash screen offers a way back. */
+function Loading(): ReactElement {
+  const navigation = useNavigation();
   const { showBoundary } = useErrorBoundary();
-  useEffect(() => {
-    if (!screens) loadLaterScreens().catch(showBoundary);
-  }, [screens, showBoundary]);
+  useEffect(() => void loadLaterParts().catch(showBoundary), [showBoundary]);
 
-  if (!screens) return null;
+  const isTab = navigation.getState()?.type === 'tab';
+  return <TitledScreen title="Loading…" onBack={isTab ? undefined : navigation.goBack} />;
+}
+
+/** The screen that its route names. */
+export function LaterScreen(props: LaterScreenProps): ReactElement {
+  const screens = useLaterParts()?.SCREENS;
+  if (!screens) return <Loading />;
   return createElement(screens[props.route.name]() as ComponentType<object>, props);
 }

@@ -4,14 +4,13 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
-import { logFailure } from '@/services/log';
 import { selectReducesMotion, useStore } from '@/store';
 import { useLook } from '@/theme';
 import type { StackRoutes } from '@/types/routes';
 
-import { LaterScreen, loadLaterScreens } from './LaterScreen';
+import { LaterScreen } from './LaterScreen';
 import { Tabs } from './Tabs';
 import { useBrowserBack } from './useBrowserBack';
 
@@ -38,8 +37,6 @@ export function Routes(): ReactElement {
   );
 
   useBrowserBack(navigation);
-  // At once, so that no screen waits for the network, and a new build cannot take the file away.
-  useEffect(() => void loadLaterScreens().catch(logFailure), []);
 
   function noteScreen(): void {
     const route = navigation.getCurrentRoute();

@@ -16,6 +16,7 @@ import { useSystemMotion } from '@/hooks/useSystemMotion';
 import { useStore } from '@/store';
 import { useLook } from '@/theme';
 
+import { LaterPartsLoader } from './LaterPartsLoader';
 import { Routes } from './Routes';
 
 function dropNotices(): void {
@@ -44,7 +45,9 @@ export function Shell(): ReactElement {
       <StatusBar style={theme.isLight ? 'dark' : 'light'} />
       <HandsContext value={hands}>
         <ErrorBoundary FallbackComponent={CrashScreen} onReset={dropNotices}>
-          <Routes />
+          <LaterPartsLoader>
+            <Routes />
+          </LaterPartsLoader>
           <Toast />
           <ConfirmDialog />
         </ErrorBoundary>

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
-import { control, launch, press, styleOf, textOf, type, wait } from '../support/app';
+import { control, highlightOn, launch, press, textOf, type, wait } from '../support/app';
 import {
   ABOVE_KEYS,
   centreOf,
@@ -98,7 +98,7 @@ describe('Ignore repeated taps', () => {
       await tapAt('7');
       await tapAt('3', repeatGuardMs - 1);
       expect(textOf('calc-display')).toBe('7');
-      expect(styleOf('highlight-key-3')).toMatchObject({ opacity: 1, borderStyle: 'dashed' });
+      expect(highlightOn('3')).toMatchObject({ opacity: 1, borderStyle: 'dashed' });
       await tapAt('7', 1);
       expect(textOf('calc-display')).toBe('77');
       expect(impactAsync.mock.calls.flat()).toEqual(['medium', 'light', 'medium']);

@@ -5,11 +5,11 @@ import { Platform } from 'react-native';
 
 import {
   control,
+  highlightOn,
   launch,
   notify,
   press,
   spoken,
-  styleOf,
   textOf,
   type,
   wait,
@@ -18,7 +18,6 @@ import { device } from '../support/device';
 import { EVERY_KEY, keyIds } from '../support/keyIds';
 
 const impacts = () => impactAsync.mock.calls.flat();
-const highlight = (key) => styleOf(`highlight-key-${key}`);
 
 test.each([
   ['off', []],
@@ -95,7 +94,7 @@ test('a key gives its feedback at once, and only saving waits', async () => {
   await wait(1000);
   device.writes.length = 0;
   fireEvent.press(control('key-equals'));
-  expect([impacts().length, spoken().at(-1), highlight('equals').opacity]).toEqual([
+  expect([impacts().length, spoken().at(-1), highlightOn('equals').opacity]).toEqual([
     4,
     'equals 2',
     1,
@@ -129,9 +128,9 @@ describe('the highlight', () => {
     await launch({ feedbackMs });
     await type('7');
     await wait(feedbackMs * 0.7);
-    expect(highlight('7').opacity).toBe(1);
+    expect(highlightOn('7').opacity).toBe(1);
     await wait(feedbackMs * 0.3 + 50);
-    expect(highlight('7').opacity).toBe(0);
+    expect(highlightOn('7').opacity).toBe(0);
   });
 
   test('is heavier at each intensity', async () => {
@@ -139,7 +138,7 @@ describe('the highlight', () => {
     const rings = [];
     for (const level of ['low', 'medium', 'high']) {
       await press('tab-settings', `highlightIntensity-${level}`, 'tab-calculator', 'key-7');
-      rings.push(styleOf('highlight-key-7').borderWidth);
+      rings.push(highlightOn('7').borderWidth);
     }
     expect(rings).toEqual([4, 6, 9]);
   });
@@ -148,11 +147,9 @@ describe('the highlight', () => {
     await launch();
     await type('5%%');
     await wait(20);
-    expect(highlight('5')).toMatchObject({ borderStyle: 'solid', backgroundColor: '#474700' });
-    expect(highlight('percent')).toMatchObject({
-      borderStyle: 'dashed',
-      backgroundColor: 'transparent',
-    });
+    expect(highlightOn('5')).toMatchObject({ borderStyle: 'solid', backgroundColor: '#474700' });
+    expect(highlightOn('percent')).toMatchObject({ borderStyle: 'dashed' });
+    expect(highlightOn('percent')).not.toHaveProperty('backgroundColor');
   });
 
   test.each([
@@ -162,7 +159,7 @@ describe('the highlight', () => {
     async function opacityNearTheEnd() {
       await type('7');
       await wait(900);
-      return highlight('7').opacity;
+      return highlightOn('7').opacity;
     }
     await launch({ feedbackMs: 1000 });
     expect(await opacityNearTheEnd()).toBeLessThan(1);

@@ -3,7 +3,7 @@ import { impactAsync } from 'expo-haptics';
 import { Dimensions, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { control, launch, press, spoken, styleOf, textOf, type, wait } from '../support/app';
+import { control, highlightOn, launch, press, spoken, textOf, type, wait } from '../support/app';
 import { ABOVE_KEYS, centreOf, measureKeypadAt, tapAt, tapOn, touch } from '../support/fingers';
 
 beforeEach(() => measureKeypadAt());
@@ -102,7 +102,7 @@ test.each([
   await launch();
   touch('Start', 0, '4');
   touch('Move', 0, '4', [90, 0]);
-  expect(styleOf('highlight-key-4').opacity).toBe(0);
+  expect(highlightOn('4').opacity).toBe(0);
   touch('End', 0, '4', [endsAt, 0]);
   expect(textOf('calc-expression')).toBe(line);
 });
@@ -120,8 +120,8 @@ test('a key that will be refused looks refused as soon as the finger lands', asy
   await launch();
   touch('Start', 0, '%');
   touch('Start', 1, '7');
-  expect(styleOf('highlight-key-percent')).toMatchObject({ opacity: 1, borderStyle: 'dashed' });
-  expect(styleOf('highlight-key-7')).toMatchObject({ opacity: 1, borderStyle: 'solid' });
+  expect(highlightOn('percent')).toMatchObject({ opacity: 1, borderStyle: 'dashed' });
+  expect(highlightOn('7')).toMatchObject({ opacity: 1, borderStyle: 'solid' });
 });
 
 test('the keypad takes each touch from its keys and from any scroll view, and keeps it', async () => {

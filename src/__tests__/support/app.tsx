@@ -45,6 +45,12 @@ export const textOf = (testID) => textIn(screen.getByTestId(testID)).replaceAll(
 export const styleOf = (testID) => StyleSheet.flatten(screen.getByTestId(testID).props.style);
 export const control = (testID) => screen.getByTestId(testID);
 
+/** The style of a key's highlight and of the ring inside it. */
+export function highlightOn(keyName) {
+  const views = control(`highlight-key-${keyName}`).findAllByType('View');
+  return StyleSheet.flatten(views.map(({ props }) => props.style));
+}
+
 export const spoken = () =>
   AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words);
 

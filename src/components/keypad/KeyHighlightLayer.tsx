@@ -1,10 +1,20 @@
-import { useEffect, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createCSSAnimatedComponent } from 'react-native-reanimated';
 
 import { selectReducesMotion, useStore } from '@/store';
 import { highlightOf, type Face } from '@/theme';
 import type { HighlightLevel } from '@/types/settings';
+
+import type { FadingView } from './FadingView';
 
 export interface KeyHighlight {
   /** Lights the key until told otherwise. */
@@ -14,11 +24,15 @@ export interface KeyHighlight {
   readonly hide: () => void;
 }
 
-interface KeyHighlightLayerProps {
-  ref: Ref<KeyHighlight>;
+interface RingProps {
   face: Face;
   level: HighlightLevel;
   borderRadius: number;
+  isRefused: boolean;
+}
+
+interface KeyHighlightLayerProps extends Omit<RingProps, 'isRefused'> {
+  ref: Ref<KeyHighlight>;
   testID: string;
 }
 
@@ -29,7 +43,9 @@ interface Light {
 }
 
 const FADING_SHARE = 0.25;
-const FadingView = createCSSAnimatedComponent(View);
+
+/** Until it has been loaded, a highlight goes out without a fade. */
+export const FadingViewContext = createContext<typeof FadingView | undefined>(undefined);
 
 function createHighlight(setLight: (light: Light) => void): KeyHighlight & { stop: () => void } {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -57,36 +73,36 @@ function createHighlight(setLight: (light: Light) => void): KeyHighlight & { sto
   };
 }
 
+const Ring = memo(function Ring({ face, level, borderRadius, isRefused }: RingProps): ReactElement {
+  const { ring, fill } = highlightOf(face, level);
+  const shape = { borderRadius, borderWidth: ring, borderColor: face.ink };
+  return (
+    <View style={[styles.ring, shape, isRefused ? styles.refused : { backgroundColor: fill }]} />
+  );
+});
+
 /** The ring and tint between a key's face and its label. The fade runs outside JavaScript. */
 export function KeyHighlightLayer(props: KeyHighlightLayerProps): ReactElement | null {
-  const { ref, face, level, borderRadius, testID } = props;
+  const { ref, testID, ...ring } = props;
+  const Fading = useContext(FadingViewContext);
   const [light, setLight] = useState<Light>();
   const [highlight] = useState(() => createHighlight(setLight));
   useImperativeHandle(ref, () => highlight, [highlight]);
   useEffect(() => highlight.stop, [highlight]);
   if (!light) return null;
 
-  const { ring, fill } = highlightOf(face, level);
+  const { opacity, isRefused, fadeMs } = light;
+  const Layer = Fading ?? View;
+  const fade = Fading && { transitionProperty: 'opacity' as const, transitionDuration: fadeMs };
   return (
-    <FadingView
-      testID={testID}
-      style={[
-        styles.layer,
-        {
-          borderRadius,
-          borderWidth: ring,
-          borderColor: face.ink,
-          borderStyle: light.isRefused ? 'dashed' : 'solid',
-          backgroundColor: light.isRefused ? 'transparent' : fill,
-          opacity: light.opacity,
-          transitionProperty: 'opacity',
-          transitionDuration: light.fadeMs,
-        },
-      ]}
-    />
+    <Layer testID={testID} style={[styles.layer, { opacity, ...fade }]}>
+      <Ring {...ring} isRefused={isRefused} />
+    </Layer>
   );
 }
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  ring: { flex: 1, borderStyle: 'solid' },
+  refused: { borderStyle: 'dashed' },
 });
