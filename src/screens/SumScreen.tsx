@@ -32,6 +32,7 @@ export function SumScreen(): ReactElement {
         renderItem={({ item, index }) => (
           <SumRow row={item} index={index} width={width} onChange={change} onRemove={remove} />
         )}
+        windowSize={7}
         contentContainerStyle={useColumnStyle()}
         ListHeaderComponent={
           <View style={styles.header}>

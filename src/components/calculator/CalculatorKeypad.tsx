@@ -3,7 +3,6 @@ import { useMemo, type ReactElement } from 'react';
 import { Keypad } from '@/components/keypad/Keypad';
 import { useCalculatorActions } from '@/hooks/useCalculatorActions';
 import type { KeypadLayout } from '@/services/layout';
-import { selectCalcState, useStore } from '@/store';
 import { useLook } from '@/theme';
 
 import { calculatorKeys } from './calculatorKeys';
@@ -17,14 +16,5 @@ export function CalculatorKeypad({ layout, rowCount }: CalculatorKeypadProps): R
   const { numberFormat } = useLook();
   const rows = useMemo(() => calculatorKeys(numberFormat, rowCount), [numberFormat, rowCount]);
   const actions = useCalculatorActions();
-  const pending = useStore((state) => selectCalcState(state).pendingOp);
-  return (
-    <Keypad
-      rows={rows}
-      actions={actions}
-      layout={layout}
-      pendingAction={pending}
-      testIDPrefix="key-"
-    />
-  );
+  return <Keypad rows={rows} actions={actions} layout={layout} testIDPrefix="key-" />;
 }

@@ -23,13 +23,7 @@ export function CalculatorTools({ layout }: { layout: CalculatorLayout }): React
         icon={History}
         onPress={() => navigation.navigate('History')}
       />
-      <ActionButton
-        fit={fit}
-        testID="calc-copy"
-        label="Copy"
-        icon={Copy}
-        onPress={copy}
-      />
+      <ActionButton fit={fit} testID="calc-copy" label="Copy" icon={Copy} onPress={copy} />
     </View>
   );
 }

@@ -10,6 +10,7 @@ import {
 import type { CalculatorAction } from '@/hooks/useCalculatorActions';
 import { OPERATOR_SYMBOLS } from '@/services/calculator';
 import type { NumberFormat, Operator } from '@/services/numbers';
+import { selectCalcState } from '@/store';
 import type { FaceKind } from '@/theme';
 
 type Spec = KeySpec<CalculatorAction>;
@@ -19,7 +20,10 @@ function symbolKey(action: CalculatorAction, name: string, kind: FaceKind, symbo
 }
 
 function operatorKey(operator: Operator, name: string): Spec {
-  return symbolKey(operator, name, 'operator', OPERATOR_SYMBOLS[operator]);
+  return {
+    ...symbolKey(operator, name, 'operator', OPERATOR_SYMBOLS[operator]),
+    selectIsPending: (state) => selectCalcState(state).pendingOp === operator,
+  };
 }
 
 const ADD = operatorKey('+', 'add');

@@ -2,6 +2,7 @@ import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, type PointerEvent, type View } from 'react-native';
 
 import { LargeTarget } from '@/components/LargeTarget';
+import { useStore } from '@/store';
 import { faceOf, paint, radius, useLook } from '@/theme';
 import type { Size } from '@/types/geometry';
 import type { HighlightLevel } from '@/types/settings';
@@ -16,7 +17,6 @@ interface KeyProps<Action> {
   controller: KeypadController<Action>;
   size: Size;
   level: HighlightLevel;
-  isPending: boolean;
   testID: string;
 }
 
@@ -26,8 +26,9 @@ const MOUSE = 'mouse';
 const ROLE = Platform.OS === 'ios' ? 'keyboardkey' : 'button';
 
 function KeyView<Action>(props: KeyProps<Action>): ReactElement {
-  const { spec, controller, size, level, isPending, testID } = props;
+  const { spec, controller, size, level, testID } = props;
   const { tracker, enter, mountedKeys } = controller;
+  const isPending = useStore((state) => spec.selectIsPending?.(state) ?? false);
   const face = faceOf(useLook().theme, isPending ? 'pending' : spec.kind);
   const highlight = useRef<KeyHighlight>(null);
   const control = useRef<View>(null);

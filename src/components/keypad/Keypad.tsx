@@ -21,7 +21,6 @@ interface KeypadProps<Action> {
   actions: KeypadActions<Action>;
   layout: KeypadLayout;
   testIDPrefix: string;
-  pendingAction?: Action | null;
 }
 
 // The keypad holds every touch, so that neither a key's own Pressable, a scroll view nor a
@@ -34,7 +33,7 @@ const HOLD_TOUCHES = {
 };
 
 function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
-  const { rows, actions, layout, testIDPrefix, pendingAction } = props;
+  const { rows, actions, layout, testIDPrefix } = props;
   const { gap } = layout;
   const { numberFormat } = useLook();
   const level = useStore(({ settings }) => settings.highlightIntensity);
@@ -64,7 +63,6 @@ function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
               controller={controller}
               size={layout.key}
               level={level}
-              isPending={spec.action === pendingAction}
               testID={testIDPrefix + spec.name}
             />
           ))}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Delete from 'lucide-react-native/icons/delete';
 
 import { decimalMarkName, type Digit, type EntryKey, type NumberFormat } from '@/services/numbers';
+import type { StoreState } from '@/store';
 import type { FaceKind } from '@/theme';
 
 export interface KeySpec<Action> {
@@ -16,6 +17,8 @@ export interface KeySpec<Action> {
   /** A word under the icon. */
   readonly caption?: string;
   readonly held?: { readonly action: Action; readonly label: string };
+  /** Whether it is the operator that waits for a number. */
+  readonly selectIsPending?: (state: StoreState) => boolean;
 }
 
 export type KeyRows<Action> = readonly (readonly KeySpec<Action>[])[];

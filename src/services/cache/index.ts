@@ -4,8 +4,7 @@ export function oncePer<Source extends object, Result extends object | string>(
 ): (source: Source) => Result {
   const results = new WeakMap<Source, Result>();
   return (source) => {
-    const result = results.get(source) ?? derive(source);
-    results.set(source, result);
-    return result;
+    if (!results.has(source)) results.set(source, derive(source));
+    return results.get(source)!;
   };
 }
