@@ -5,6 +5,9 @@ import { providerReply } from '../../src/__tests__/support/providerReply';
 
 export { expect };
 
+// expo-audio leaves this rejection unhandled when sounds are turned off just as a click starts.
+const CLICK_CUT_SHORT = /^The play\(\) request was interrupted/;
+
 export const test = base.extend({
   app: async ({ page, context }, provide) => {
     const errors = [];
@@ -35,6 +38,6 @@ export const test = base.extend({
         await get('key-1').waitFor();
       },
     });
-    expect(errors).toEqual([]);
+    expect(errors.filter((message) => !CLICK_CUT_SHORT.test(message))).toEqual([]);
   },
 });
