@@ -27,6 +27,7 @@ function enter(key: CalculatorKey, format: NumberFormat): PressOutcome {
   const outcome = pressCalculatorKey(key);
   return {
     refusal: outcome.refusal,
+    flips: outcome.event === 'changed' || outcome.event === 'changeCancelled',
     announcement: announcements.calculatorKey(outcome, {
       format,
       twoDecimals: settings.twoDecimals,

@@ -9,6 +9,8 @@ export interface PressOutcome {
   readonly refusal?: string;
   /** Absent where something else speaks, such as a dialog. */
   readonly announcement?: Announcement;
+  /** The key now does something else, as C does once it has cancelled a change. */
+  readonly flips?: boolean;
 }
 
 export function refused(refusal: string): PressOutcome {

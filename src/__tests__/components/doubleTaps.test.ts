@@ -80,6 +80,20 @@ describe('a second tap in the same place', () => {
     expect(control('confirmSwap')).not.toBeChecked();
   });
 
+  test.each([
+    ['C', '1 + 2 + 3', ''],
+    ['=', '7 + 2 + 3', '7 + 2 + 3 ='],
+    ['*', '7 + 2 + 3', '7 + 2 + 3 ×'],
+  ])('on the %s that ended a change leaves the sum alone', async (key, line, laterLine) => {
+    await launch();
+    await type('1+2+3');
+    await press('open-sum', 'sum-row', 'key-7');
+    for (const ms of [0, 120]) await tapAt(key, ms);
+    expect(textOf('calc-expression')).toBe(line);
+    await tapAt(key, 700);
+    expect(textOf('calc-expression')).toBe(laterLine);
+  });
+
   test('counts on a key and on a button that steps', async () => {
     await launch();
     for (const key of '77') await tapAt(key, 50);

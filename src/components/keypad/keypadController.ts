@@ -46,20 +46,19 @@ export function createKeypadController<Action>(
     giveFeedback(outcome, key && highlightOn(key)?.flash);
   }
 
-  function enter(key: KeySpec<Action>, isHeld = false): void {
+  function enter(key: KeySpec<Action>, isHeld = false, finger?: Finger): void {
     const control = mountedKeys.get(key.action)?.control;
     if (control) focusReturn.notePressed(control);
-    respond(actions.press(isHeld && key.held ? key.held.action : key.action), key);
+    const outcome = actions.press(isHeld && key.held ? key.held.action : key.action);
+    if (finger) guard.noteCounted({ ...finger, flips: outcome.flips });
+    respond(outcome, key);
   }
 
   const tracker = createPressTracker<KeySpec<Action>>({
     holdMs: ({ held }) => (held ? LONG_PRESS_MS[useStore.getState().settings.longPress] : null),
     onOver: (key) => highlightOn(key)?.show(actions.wouldRefuse(key.action)),
     onOff: (key) => highlightOn(key)?.hide(),
-    onPress: (key, isHeld, finger) => {
-      if (finger) guard.noteCounted(finger);
-      enter(key, isHeld);
-    },
+    onPress: enter,
   });
 
   function landFinger(id: PointerId, key: KeySpec<Action>, finger: Finger): void {

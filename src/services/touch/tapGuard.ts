@@ -8,7 +8,7 @@ export interface Tap {
   readonly owner: object;
   readonly point: Point;
   readonly landedAt: number;
-  /** Whether a second tap would undo it. */
+  /** Whether a second tap would undo it, or do something else. */
   readonly flips?: boolean;
 }
 
