@@ -4,6 +4,7 @@ import { storedCalculation, storedConverter } from '@/services/storage';
 import { useStore } from '@/store';
 
 import versionOne from '../fixtures/stored-version-1.json';
+import versionTwo from '../fixtures/stored-version-2.json';
 import {
   launch,
   notify,
@@ -20,15 +21,14 @@ import { device } from '../support/device';
 const KEYS = Object.keys(versionOne);
 const warnings = () => spoken().filter((words) => words.startsWith("Couldn't save"));
 
-function storeVersionOne() {
+function storeFixture(fixture) {
   // The fixture's rates are dated far ahead, so that no later bundled snapshot outdates them.
-  jest.setSystemTime(new Date(versionOne.rates.data.fetchedAt));
-  for (const [key, value] of Object.entries(versionOne))
-    device.stored.set(key, JSON.stringify(value));
+  jest.setSystemTime(new Date(fixture.rates.data.fetchedAt));
+  for (const [key, value] of Object.entries(fixture)) device.stored.set(key, JSON.stringify(value));
 }
 
-/** Later versions may add to what version 1 stored, but change none of it. */
-function expectWhole(keys) {
+/** Later versions may add to what an earlier one stored, but change none of it. */
+function expectWhole(keys, fixture = versionOne) {
   const state = useStore.getState();
   const opened = {
     calculation: storedCalculation.encode(state),
@@ -37,11 +37,11 @@ function expectWhole(keys) {
     rates: state.snapshot,
     settings: state,
   };
-  for (const key of keys) expect(opened[key]).toMatchObject(versionOne[key].data);
+  for (const key of keys) expect(opened[key]).toMatchObject(fixture[key].data);
 }
 
 test('version 1 data opens whole, and only its history is written anew', async () => {
-  storeVersionOne();
+  storeFixture(versionOne);
   await launch();
   expectWhole(KEYS);
   expect(device.writes.filter((key) => !key.startsWith('history'))).toEqual([]);
@@ -54,6 +54,28 @@ test('version 1 data opens whole, and only its history is written anew', async (
   expect(textOf('calc-display')).toBe('−60');
   await press('tab-converter');
   expect(textOf('converter-result')).toBe('2,500');
+});
+
+test('version 2 data opens whole, with its change, its kept sum and its dated rates', async () => {
+  storeFixture(versionTwo);
+  await launch();
+  expectWhole(['calculation', 'converter', 'rates', 'settings'], versionTwo);
+  expect(useStore.getState().history).toMatchObject([
+    { expression: '(2 + 3) × 4', exact: '20/1' },
+    ...versionOne.history.data,
+  ]);
+  expect(device.writes).toEqual([]);
+  expect(textOf('calc-note')).toBe('Changing 1 of 4');
+  await type('5==');
+  expect([textOf('calc-expression'), textOf('calc-display')]).toEqual([
+    '7.25 + 2 × 1.99 − 10% =',
+    '10.11',
+  ]);
+  await press('open-sum', 'sum-restore', 'nav-back');
+  expect([textOf('calc-expression'), textOf('calc-display')]).toEqual(['(2 + 3) × 4 =', '20.00']);
+  await press('tab-converter');
+  expect(textOf('converter-result')).toBe('3,000');
+  expect(textOf('rates-date')).toContain('9 Jan 2099');
 });
 
 test.each([
@@ -97,7 +119,7 @@ describe.each(KEYS)('%s', (key) => {
   test.each(Object.keys(DAMAGE))(
     '%s: the app starts and the other keys are whole',
     async (kind) => {
-      storeVersionOne();
+      storeFixture(versionOne);
       device.isConnected = false;
       device.stored.set(key, DAMAGE[kind](device.stored.get(key)));
       await launch();
@@ -154,7 +176,7 @@ test.each([
   ['could not be read', () => device.unreadable.add('calculation')],
   ['has a newer version', () => device.stored.set('calculation', '{"version":99,"data":{}}')],
 ])('a key that %s is not overwritten', async (_, prepare) => {
-  storeVersionOne();
+  storeFixture(versionOne);
   prepare();
   const before = device.stored.get('calculation');
   await launch();
