@@ -59,7 +59,7 @@ function scoreOf(currency: Currency, query: Words): number {
  * comes first, then a whole name or country, then the starts of words, then their insides.
  * Among equals, favourites lead.
  */
-export function searchCurrencies(text: string, favourites: readonly string[] = []): Currency[] {
+function searchCurrencies(text: string, favourites: readonly string[]): Currency[] {
   const query = wordsOf(text);
   const lead = ({ code }: Currency): number => Number(favourites.includes(code));
   return CURRENCIES.map((currency, index) => ({ currency, index, score: scoreOf(currency, query) }))

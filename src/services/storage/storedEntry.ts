@@ -9,7 +9,7 @@ import {
   type Entry,
 } from '@/services/numbers';
 
-export const exactTextSchema = z.string().refine(isExactText);
+const exactTextSchema = z.string().refine(isExactText);
 const typedTextSchema = z.string().refine(isTypable);
 
 /** A typed number is stored as its text, and a carried one as `{ exact, typedAs? }`. */
