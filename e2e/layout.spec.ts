@@ -70,6 +70,38 @@ for (const [width, height] of WINDOWS) {
   }
 }
 
+for (const [width, height, insets] of [
+  [390, 844, { top: 47, right: 0, bottom: 34, left: 0 }],
+  [844, 390, { top: 0, right: 47, bottom: 21, left: 47 }],
+  [640, 360, { top: 24, right: 0, bottom: 24, left: 0 }],
+]) {
+  test(`${width}×${height}: both keypad screens stay clear of the system's bars`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    await page.setViewportSize({ width, height });
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await app.open({ fontScale: 1.5 });
+    for (const clicks of [['key-7'], ['tab-converter', 'amount-key-7']]) {
+      await app.click(...clicks);
+      const underBars = await page.locator('button:visible, [role="tab"]').evaluateAll(
+        (controls, bars) =>
+          controls.flatMap((control) => {
+            const { top, right, bottom, left } = control.getBoundingClientRect();
+            const margins = { top, left, right: innerWidth - right, bottom: innerHeight - bottom };
+            const isClear = Object.keys(bars).every((side) => margins[side] > bars[side] - 0.5);
+            return isClear ? [] : control.ariaLabel;
+          }),
+        insets
+      );
+      expect(underBars).toEqual([]);
+      expect(await page.evaluate(faultsOnPage)).toEqual([]);
+    }
+  });
+}
+
 test('no two digits touch', async ({ app, page }) => {
   await app.open();
   for (const first of '0123456789') {

@@ -15,7 +15,7 @@ interface KeypadFrameProps {
 /** A panel above, or beside, keys that never move. Only a window too small for them scrolls. */
 export function KeypadFrame({ title, layout, panel, keypad }: KeypadFrameProps): ReactElement {
   const { gap, isSideBySide, contentHeight } = layout;
-  const area = useTabArea();
+  const { x, y, width, height } = useTabArea();
   const content = (
     <View style={[styles.fill, isSideBySide && styles.sideBySide, { gap, padding: gap }]}>
       <HiddenTitle title={title} />
@@ -25,8 +25,8 @@ export function KeypadFrame({ title, layout, panel, keypad }: KeypadFrameProps):
   );
 
   return (
-    <View style={[styles.fill, { marginTop: area.y, marginLeft: area.x, width: area.width }]}>
-      {contentHeight > Math.ceil(area.height) ? (
+    <View style={{ marginTop: y, marginLeft: x, width, height }}>
+      {contentHeight > Math.ceil(height) ? (
         <ScrollView contentContainerStyle={{ height: contentHeight }}>{content}</ScrollView>
       ) : (
         content
