@@ -1,14 +1,16 @@
 import {
   createContext,
+  createElement,
   memo,
   useContext,
   useEffect,
   useImperativeHandle,
   useState,
+  type ComponentType,
   type ReactElement,
   type Ref,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { selectReducesMotion, useStore } from '@/store';
 import { highlightOf, type Face } from '@/theme';
@@ -92,12 +94,11 @@ export function KeyHighlightLayer(props: KeyHighlightLayerProps): ReactElement |
   if (!light) return null;
 
   const { opacity, isRefused, fadeMs } = light;
-  const Layer = Fading ?? View;
   const fade = Fading && { transitionProperty: 'opacity' as const, transitionDuration: fadeMs };
-  return (
-    <Layer testID={testID} style={[styles.layer, { opacity, ...fade }]}>
-      <Ring {...ring} isRefused={isRefused} />
-    </Layer>
+  return createElement(
+    (Fading ?? View) as ComponentType<ViewProps>,
+    { testID, style: [styles.layer, { opacity, ...fade }] },
+    <Ring {...ring} isRefused={isRefused} />
   );
 }
 
