@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Undo from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useDeferredValue, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { EmptyNote } from '@/components/EmptyNote';
@@ -16,43 +16,54 @@ import { isEmptySum, rowsOf } from '@/services/calculator';
 import { useStore } from '@/store';
 import { space } from '@/theme';
 
+const FIRST_ROWS = 8;
+
 export function SumScreen(): ReactElement {
   const navigation = useNavigation();
   const sum = useStore(({ calculation }) => calculation.sum);
   const hasKeptSum = useStore(({ calculation }) => !isEmptySum(calculation.kept));
   const rows = rowsOf(sum);
+  // The rest follow at once. A FlatList would put the answer under the rows it had drawn so far.
+  const isOpening = useDeferredValue(false, true);
+  const drawn = isOpening ? rows.slice(0, FIRST_ROWS) : rows;
   const width = useContentWidth();
   const { change, remove, bringBack } = useSumActions();
 
   return (
     <TitledScreen title="Your sum" onBack={navigation.goBack}>
-      {/* Rows are keyed by place, so that the focus stays where it was after a removal. */}
-      <FlatList
-        data={rows}
-        renderItem={({ item, index }) => (
-          <SumRow row={item} index={index} width={width} onChange={change} onRemove={remove} />
-        )}
-        windowSize={7}
-        contentContainerStyle={useColumnStyle()}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {hasKeptSum && (
-              <ActionButton
-                flips
-                testID="sum-restore"
-                label="Bring back"
-                icon={Undo}
-                onPress={bringBack}
-              />
-            )}
-            {rows.length > 0 && <ScaledText size="caption">Tap a row to change it.</ScaledText>}
-          </View>
-        }
-        ListFooterComponent={<SumAnswer sum={sum} width={width} />}
-        ListEmptyComponent={
-          <EmptyNote title="No numbers yet" advice="Type a sum, then check and correct it here." />
-        }
-      />
+      <ScrollView contentContainerStyle={useColumnStyle()}>
+        <View style={styles.header}>
+          {hasKeptSum && (
+            <ActionButton
+              flips
+              testID="sum-restore"
+              label="Bring back"
+              icon={Undo}
+              onPress={bringBack}
+            />
+          )}
+          {rows.length > 0 ? (
+            <ScaledText size="caption">Tap a row to change it.</ScaledText>
+          ) : (
+            <EmptyNote
+              title="No numbers yet"
+              advice="Type a sum, then check and correct it here."
+            />
+          )}
+        </View>
+        {/* Rows are keyed by place, so that the focus stays where it was after a removal. */}
+        {drawn.map((row, index) => (
+          <SumRow
+            key={index}
+            row={row}
+            index={index}
+            width={width}
+            onChange={change}
+            onRemove={remove}
+          />
+        ))}
+        {drawn.length === rows.length && <SumAnswer sum={sum} width={width} />}
+      </ScrollView>
     </TitledScreen>
   );
 }

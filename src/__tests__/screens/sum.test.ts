@@ -84,3 +84,12 @@ test('a removal that would leave no answer says why', async () => {
   expect(textOf('toast')).toBe('Not removed. Number too large');
   expect(textsOf('sum-row')).toHaveLength(10);
 });
+
+test('every row stands above the answer, without a scroll or an idle moment', async () => {
+  await launch();
+  await type(`${'1+'.repeat(24)}1=`);
+  await press('open-sum');
+  const texts = textsOf(/^sum-(row|answer)$/);
+  expect(texts).toHaveLength(26);
+  expect(texts.slice(-2)).toEqual(['25+ 1Total 25', '25']);
+});
