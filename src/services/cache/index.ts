@@ -4,7 +4,8 @@ export function oncePer<Source extends object, Result extends object | string>(
 ): (source: Source) => Result {
   const results = new WeakMap<Source, Result>();
   return (source) => {
-    if (!results.has(source)) results.set(source, derive(source));
-    return results.get(source)!;
+    const result = results.get(source) ?? derive(source);
+    results.set(source, result);
+    return result;
   };
 }
