@@ -29,6 +29,18 @@ test('a screen whose code is on its way says so, and can be left', async ({ app,
   await expect(app.get('history-entry')).toContainText('12 × 3 = 36');
 });
 
+test('a screen whose code did not arrive opens at the next try', async ({ app, page }) => {
+  await page.route(LATER_PARTS, (route) => route.abort());
+  await app.open();
+  await app.type('12*3=');
+  await app.click('open-history');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+
+  await page.unrouteAll();
+  await app.click('crash-recover', 'open-history');
+  await expect(app.get('history-entry')).toContainText('12 × 3 = 36');
+});
+
 test('a key’s highlight fades once the rest has arrived', async ({ app, page }) => {
   await app.open();
   await app.click('tab-converter', 'amount-clear', 'tab-calculator');
