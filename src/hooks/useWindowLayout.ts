@@ -6,7 +6,7 @@ import { create } from 'zustand';
 import { layOutWindow, type WindowLayout } from '@/services/layout';
 import type { Size } from '@/types/geometry';
 
-/** The size of the app's root view, system bars included, once `FrameGauge` has measured it. */
+/** The size of the app's root view, system bars included, once `RootSizeListener` has measured it. */
 export const useMeasuredFrame = create<Size | null>(() => null);
 
 /** Rests on the root view and not on the window, which before Android 15 leaves out the bars. */

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { CrashScreen } from '@/components/CrashScreen';
-import { FrameGauge } from '@/components/FrameGauge';
+import { RootSizeListener } from '@/components/RootSizeListener';
 import { LEFT_TO_RIGHT } from '@/components/leftToRight';
 import { Toast } from '@/components/Toast';
 import { createHands, HandsContext } from '@/hooks/useHands';
@@ -41,7 +41,7 @@ export function Shell(): ReactElement {
       role="main"
       style={[styles.shell, LEFT_TO_RIGHT, { backgroundColor: theme.background }]}
     >
-      <FrameGauge />
+      <RootSizeListener />
       <StatusBar style={theme.isLight ? 'dark' : 'light'} />
       <HandsContext value={hands}>
         <ErrorBoundary FallbackComponent={CrashScreen} onReset={dropNotices}>

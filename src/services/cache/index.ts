@@ -1,5 +1,5 @@
-/** Works `derive` out once for each immutable object, and forgets it when the object goes. */
-export function oncePer<Source extends object, Result extends object | string>(
+/** Caches the result of `derive` for each immutable object, for as long as the object lives. */
+export function memoizeWeakly<Source extends object, Result extends object | string>(
   derive: (source: Source) => Result
 ): (source: Source) => Result {
   const results = new WeakMap<Source, Result>();

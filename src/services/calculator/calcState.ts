@@ -1,4 +1,4 @@
-import { oncePer } from '@/services/cache';
+import { memoizeWeakly } from '@/services/cache';
 import {
   carried,
   hasNumber,
@@ -41,7 +41,7 @@ function errorOf({ sum, change }: Calculation): string | null {
   return change ? null : (sum.failure?.message ?? null);
 }
 
-const displayedEntry = oncePer(({ sum, change }: Calculation): Entry => {
+const displayedEntry = memoizeWeakly(({ sum, change }: Calculation): Entry => {
   const { terms, current, result } = sum;
   const previous = terms.at(-1);
   if (change) return draftRow(sum, change).operand.entry;
@@ -118,8 +118,8 @@ function deriveState(calculation: Calculation, twoDecimals: boolean): CalcState 
   };
 }
 
-const usualStateOf = oncePer((calculation: Calculation) => deriveState(calculation, false));
-const twoDecimalStateOf = oncePer((calculation: Calculation) => deriveState(calculation, true));
+const usualStateOf = memoizeWeakly((calculation: Calculation) => deriveState(calculation, false));
+const twoDecimalStateOf = memoizeWeakly((calculation: Calculation) => deriveState(calculation, true));
 
 /** Derived once for each calculation, however many parts of the screen ask. */
 export function calcStateOf(calculation: Calculation, twoDecimals = false): CalcState {

@@ -1,4 +1,4 @@
-import { oncePer } from '@/services/cache';
+import { memoizeWeakly } from '@/services/cache';
 import { isBlank, MINUS, withRoundingMark, writeEntry, type Operator } from '@/services/numbers';
 
 import { closesTotal, isAdditive, type Operand, type WrittenSum, type WrittenTerm } from './sum';
@@ -10,12 +10,12 @@ export const OPERATOR_SYMBOLS: Record<Operator, string> = {
   '/': '÷',
 };
 
-export const writeOperand = oncePer(({ entry, percent }: Operand): string => {
+export const writeOperand = memoizeWeakly(({ entry, percent }: Operand): string => {
   if (isBlank(entry)) return '';
   return withRoundingMark(writeEntry(entry)) + (percent ? '%' : '');
 });
 
-const writeTerms = oncePer((terms: readonly WrittenTerm[]): string => {
+const writeTerms = memoizeWeakly((terms: readonly WrittenTerm[]): string => {
   let line = '';
   let hasOpenAddition = false;
   terms.forEach((term, index) => {

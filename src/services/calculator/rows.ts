@@ -1,5 +1,5 @@
 // The sum as a list: one number a row, with the operator that comes before it.
-import { oncePer } from '@/services/cache';
+import { memoizeWeakly } from '@/services/cache';
 import { attempt, hasNumber, negated, type ExactValue, type Operator } from '@/services/numbers';
 
 import { OPERATOR_SYMBOLS, writeOperand } from './expressionLine';
@@ -42,7 +42,7 @@ function totalAt({ terms, current }: Sum, index: number): ExactValue | null {
   );
 }
 
-export const rowsOf = oncePer((sum: Sum): readonly TotalledRow[] =>
+export const rowsOf = memoizeWeakly((sum: Sum): readonly TotalledRow[] =>
   Array.from({ length: countRows(sum) }, (_, index) => ({
     ...rowAt(sum, index),
     total: totalAt(sum, index),

@@ -1,4 +1,4 @@
-import { oncePer } from '@/services/cache';
+import { memoizeWeakly } from '@/services/cache';
 import { currencyOf } from '@/services/currencies';
 import {
   Decimal20,
@@ -45,7 +45,7 @@ type Rates = RateSnapshot['rates'];
 const valueOfRate = (rate: number): ExactValue => valueOfText(new Decimal20(rate).toFixed());
 
 // Kept for each snapshot, so that a key does not read the two rates again.
-const knownRatesOf = oncePer((_: Rates) => new Map<string, ExactValue>());
+const knownRatesOf = memoizeWeakly((_: Rates) => new Map<string, ExactValue>());
 
 function rateOf({ fromCode, toCode }: CurrencyPair, rates: Rates): ExactValue | null {
   if (fromCode === toCode) return valueOfText('1');

@@ -1,5 +1,5 @@
 // Not exported by the index, which start-up reads: only the picker needs this and its names.
-import { oncePer } from '@/services/cache';
+import { memoizeWeakly } from '@/services/cache';
 
 import { CURRENCIES, type Currency } from '.';
 import countryNames from './countryNames.json';
@@ -25,7 +25,7 @@ function wordsOf(text: string): Words {
   return words.length > 1 ? words.filter((word) => !JOINING_WORDS.includes(word)) : words;
 }
 
-const namesOf = oncePer(({ code, name }: Currency) => ({
+const namesOf = memoizeWeakly(({ code, name }: Currency) => ({
   /** What the currency's row shows. */
   shown: wordsOf(`${code} ${name}`),
   others: [...(COUNTRY_NAMES[code] ?? []), ...(EVERYDAY_NAMES[code] ?? [])].map(wordsOf),

@@ -1,7 +1,7 @@
 import { Decimal } from 'decimal.js';
 import { Fraction } from 'fraction.js';
 
-import { oncePer } from '@/services/cache';
+import { memoizeWeakly } from '@/services/cache';
 
 export interface ExactValue {
   readonly fraction: Fraction;
@@ -35,7 +35,7 @@ export function divideOut({ s, n, d }: Fraction, precision: Decimal.Constructor)
 }
 
 /** The value at 20 significant digits. */
-export const toDecimal = oncePer(({ fraction }: ExactValue) => divideOut(fraction, Decimal20));
+export const toDecimal = memoizeWeakly(({ fraction }: ExactValue) => divideOut(fraction, Decimal20));
 
 /** `rounded` as a value of its own, marked approximate if it differs from `value`. */
 export function standInFor(value: ExactValue, rounded: Decimal): ExactValue {

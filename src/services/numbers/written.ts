@@ -1,6 +1,6 @@
 import type { Decimal } from 'decimal.js';
 
-import { oncePer } from '@/services/cache';
+import { memoizeWeakly } from '@/services/cache';
 
 import { Decimal20, standInFor, toDecimal, type ExactValue } from './exactValue';
 
@@ -35,7 +35,7 @@ function writeDigits(value: ExactValue, digits: number): WrittenNumber {
   };
 }
 
-export const writeValue = oncePer((value: ExactValue) => writeDigits(value, SHOWN_DIGITS));
+export const writeValue = memoizeWeakly((value: ExactValue) => writeDigits(value, SHOWN_DIGITS));
 
 /** At all 20 digits. */
 export function writeInFull(value: ExactValue): WrittenNumber {

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { oncePer } from '@/services/cache';
+import { memoizeWeakly } from '@/services/cache';
 import {
   countRows,
   EMPTY_SUM,
@@ -83,15 +83,15 @@ function encodeOperand({ entry, percent }: Operand): z.input<typeof operandSchem
 }
 
 // Saving follows every key, so nothing that the key left alone is encoded again.
-const encodeTerm = oncePer((term: Term): z.input<typeof termSchema> => ({
+const encodeTerm = memoizeWeakly((term: Term): z.input<typeof termSchema> => ({
   ...encodeOperand(term),
   operator: term.operator,
   bracketed: term.bracketed || undefined,
 }));
 
-const encodeTerms = oncePer((terms: readonly Term[]) => terms.map(encodeTerm));
+const encodeTerms = memoizeWeakly((terms: readonly Term[]) => terms.map(encodeTerm));
 
-const encodeSum = oncePer(({ terms, current, result, failure }: Sum) => ({
+const encodeSum = memoizeWeakly(({ terms, current, result, failure }: Sum) => ({
   terms: encodeTerms(terms),
   current: encodeOperand(current),
   evaluated: result !== null,

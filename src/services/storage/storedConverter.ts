@@ -4,7 +4,7 @@ import { DEFAULT_CONVERTER as DEFAULTS, type ConverterState } from '@/services/c
 import { isCurrencyCode } from '@/services/currencies';
 
 import { encodeEntry, entrySchema } from './storedEntry';
-import { soundMembers, type StoredItem } from './storedItem';
+import { listSkippingInvalid, type StoredItem } from './storedItem';
 
 const codeSchema = z.string().refine(isCurrencyCode);
 
@@ -12,7 +12,7 @@ const schema = z.object({
   fromCode: codeSchema.catch(DEFAULTS.fromCode),
   toCode: codeSchema.catch(DEFAULTS.toCode),
   amount: entrySchema.catch(DEFAULTS.amount),
-  favourites: soundMembers(codeSchema, (code) => code),
+  favourites: listSkippingInvalid(codeSchema, (code) => code),
 });
 
 export const storedConverter: StoredItem<{ converter: ConverterState }> = {

@@ -3,7 +3,7 @@ import { datetimeRegex, z } from 'zod/v3';
 import { MAX_HISTORY_ENTRIES, type HistoryEntry } from '@/services/history';
 import { isExactText } from '@/services/numbers';
 
-import { soundMembers, type StoredItem } from './storedItem';
+import { listSkippingInvalid, type StoredItem } from './storedItem';
 
 // A line of 100 recalled numbers stays under 3,000 characters.
 const LONGEST_EXPRESSION = 4000;
@@ -29,7 +29,7 @@ function isEntry(candidate: unknown): boolean {
   );
 }
 
-const schema = soundMembers(z.custom<HistoryEntry>(isEntry), (entry) => entry.id);
+const schema = listSkippingInvalid(z.custom<HistoryEntry>(isEntry), (entry) => entry.id);
 
 /** Entries that share a key, newest first. Null where the key holds something that is unreadable. */
 export type HistoryPage = readonly HistoryEntry[] | null;

@@ -57,7 +57,7 @@ export async function writeItem<Value>(item: StoredItem<Value>, value: Value): P
 }
 
 /** A list that skips its damaged members, and later members with the same identity. */
-export function soundMembers<Member>(
+export function listSkippingInvalid<Member>(
   member: z.ZodType<Member, z.ZodTypeDef, unknown>,
   identify: (member: Member) => string
 ): z.ZodType<Member[], z.ZodTypeDef, unknown> {

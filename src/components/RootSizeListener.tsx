@@ -8,12 +8,12 @@ function noteFrame({ nativeEvent: { layout } }: LayoutChangeEvent): void {
 }
 
 /** Measures the root view that it fills, on which all layout rests. */
-export function FrameGauge(): ReactElement {
+export function RootSizeListener(): ReactElement {
   // Android keeps the JavaScript when it makes the root view anew, perhaps at another size.
   useEffect(() => () => useMeasuredFrame.setState(null, true), []);
-  return <View testID="frame" onLayout={noteFrame} style={styles.gauge} />;
+  return <View testID="frame" onLayout={noteFrame} style={styles.fill} />;
 }
 
 const styles = StyleSheet.create({
-  gauge: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  fill: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });
