@@ -6,7 +6,7 @@ import { useHands } from '@/hooks/useHands';
 import { announcements } from '@/services/announcements';
 import { announce, expectScreenChange, moveFocusTo } from '@/services/feedback';
 import { useStore } from '@/store';
-import type { Question } from '@/store/slices/noticesSlice';
+import type { Answer, Question } from '@/store/slices/noticesSlice';
 import { radius, space, stroke, useLook } from '@/theme';
 
 import { ActionButton } from './ActionButton';
@@ -19,13 +19,13 @@ export function ConfirmDialog(): ReactElement | null {
   return question && <OpenDialog question={question} />;
 }
 
-function answer(isConfirmed: boolean): void {
+function close(answer?: Answer): void {
   expectScreenChange();
-  useStore.getState().answerQuestion(isConfirmed);
+  useStore.getState().closeQuestion(answer);
 }
 
 function OpenDialog({ question }: { question: Question }): ReactElement {
-  const { title, detail, confirmLabel } = question;
+  const { title, detail, answers } = question;
   const { focusReturn } = useHands();
   const { theme } = useLook();
   const insets = useSafeAreaInsets();
@@ -51,7 +51,7 @@ function OpenDialog({ question }: { question: Question }): ReactElement {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onShow={introduce}
-      onRequestClose={() => answer(false)}
+      onRequestClose={() => close()}
     >
       <View
         style={[
@@ -64,7 +64,7 @@ function OpenDialog({ question }: { question: Question }): ReactElement {
           testID="dialog"
           // A flattened view is not its buttons' parent, and would never get the escape gesture.
           collapsable={false}
-          onAccessibilityEscape={() => answer(false)}
+          onAccessibilityEscape={() => close()}
           style={[styles.card, { backgroundColor: theme.background, borderColor: theme.accent }]}
         >
           <ScrollView contentContainerStyle={styles.words}>
@@ -82,16 +82,19 @@ function OpenDialog({ question }: { question: Question }): ReactElement {
               ref={cancelButton}
               testID="dialog-cancel"
               label="Cancel"
-              onPress={() => answer(false)}
+              onPress={() => close()}
               style={styles.button}
             />
-            <ActionButton
-              testID="dialog-confirm"
-              label={confirmLabel}
-              kind="primary"
-              onPress={() => answer(true)}
-              style={styles.button}
-            />
+            {answers.map((answer, index) => (
+              <ActionButton
+                key={answer.testID}
+                testID={answer.testID}
+                label={answer.label}
+                kind={index === 0 ? 'primary' : 'plain'}
+                onPress={() => close(answer)}
+                style={styles.button}
+              />
+            ))}
           </View>
         </View>
       </View>

@@ -6,16 +6,20 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
+import { CurrencyPickerScreen } from '@/screens/CurrencyPickerScreen';
+import { HistoryScreen } from '@/screens/HistoryScreen';
+import { ProfilesScreen } from '@/screens/ProfilesScreen';
+import { SumScreen } from '@/screens/SumScreen';
 import { selectReducesMotion, useStore } from '@/store';
 import { useLook } from '@/theme';
 import type { StackRoutes } from '@/types/routes';
 
-import { LaterScreen } from './LaterScreen';
 import { Tabs } from './Tabs';
 import { useBrowserBack } from './useBrowserBack';
 
 const StackNav = createNativeStackNavigator<StackRoutes>();
 
+/** Behind `getComponent`, a screen's code runs only once it is opened (see metro.config.js). */
 export function Routes(): ReactElement {
   const { theme } = useLook();
   const navigation = useNavigationContainerRef();
@@ -52,10 +56,10 @@ export function Routes(): ReactElement {
     >
       <StackNav.Navigator screenOptions={{ headerShown: false, animation }}>
         <StackNav.Screen name="Tabs" component={Tabs} />
-        <StackNav.Screen name="History" component={LaterScreen} />
-        <StackNav.Screen name="Sum" component={LaterScreen} />
-        <StackNav.Screen name="Profiles" component={LaterScreen} />
-        <StackNav.Screen name="CurrencyPicker" component={LaterScreen} />
+        <StackNav.Screen name="History" getComponent={() => HistoryScreen} />
+        <StackNav.Screen name="Sum" getComponent={() => SumScreen} />
+        <StackNav.Screen name="Profiles" getComponent={() => ProfilesScreen} />
+        <StackNav.Screen name="CurrencyPicker" getComponent={() => CurrencyPickerScreen} />
       </StackNav.Navigator>
     </NavigationContainer>
   );

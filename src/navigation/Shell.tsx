@@ -16,12 +16,11 @@ import { useSystemMotion } from '@/hooks/useSystemMotion';
 import { useStore } from '@/store';
 import { useLook } from '@/theme';
 
-import { LaterPartsLoader } from './LaterPartsLoader';
 import { Routes } from './Routes';
 
 function dropNotices(): void {
-  const { answerQuestion, hideToast } = useStore.getState();
-  answerQuestion(false);
+  const { closeQuestion, hideToast } = useStore.getState();
+  closeQuestion();
   hideToast();
 }
 
@@ -45,9 +44,7 @@ export function Shell(): ReactElement {
       <StatusBar style={theme.isLight ? 'dark' : 'light'} />
       <HandsContext value={hands}>
         <ErrorBoundary FallbackComponent={CrashScreen} onReset={dropNotices}>
-          <LaterPartsLoader>
-            <Routes />
-          </LaterPartsLoader>
+          <Routes />
           <Toast />
           <ConfirmDialog />
         </ErrorBoundary>

@@ -2,9 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { CalculatorScreen } from '@/screens/CalculatorScreen';
+import { ConverterScreen } from '@/screens/ConverterScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
 import type { TabRoutes } from '@/types/routes';
 
-import { LaterScreen } from './LaterScreen';
 import { withScreenLook } from './ScreenLook';
 import { TabBar } from './TabBar';
 
@@ -18,8 +19,8 @@ export function Tabs(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <TabNav.Screen name="Calculator" component={CalculatorScreen} />
-      <TabNav.Screen name="Converter" component={LaterScreen} />
-      <TabNav.Screen name="Settings" component={LaterScreen} />
+      <TabNav.Screen name="Converter" getComponent={() => ConverterScreen} />
+      <TabNav.Screen name="Settings" getComponent={() => SettingsScreen} />
     </TabNav.Navigator>
   );
 }

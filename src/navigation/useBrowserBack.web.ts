@@ -38,7 +38,7 @@ export function useBrowserBack(navigation: Navigation): void {
         return;
       }
       // An open question belongs to the screen that is being left.
-      useStore.getState().answerQuestion(false);
+      useStore.getState().closeQuestion();
       const route = routeInBrowser();
       if (route) navigation.dispatch(CommonActions.navigate(route.name, route.params));
       else if (routeInApp()) navigation.dispatch(StackActions.popToTop());

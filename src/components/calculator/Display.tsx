@@ -31,14 +31,13 @@ export function Display({
 }): ReactElement {
   const { numberFormat } = useLook();
   const state = useStore(selectCalcState);
-  const isChangingRow = useStore(({ calculation }) => Boolean(calculation.change));
   const hasBringBack = useStore(selectCanBringBack) && hasTools;
   const refusal = useStore(({ refusal, screen }) => (screen === 'Calculator' ? refusal : null));
 
   const { expression, rounded } = state;
   const number = { text: state.display, rounded };
   const note = noteOf(state, refusal);
-  const mark = stateMarkOf(state, isChangingRow);
+  const mark = stateMarkOf(state);
   const fit = fitDisplay(
     room,
     {

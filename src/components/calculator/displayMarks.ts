@@ -1,6 +1,6 @@
 import { OPERATOR_SYMBOLS, type CalcState } from '@/services/calculator';
 import type { DisplayNote } from '@/services/layout';
-import { ABOUT, MINUS } from '@/services/numbers';
+import { ABOUT } from '@/services/numbers';
 
 export interface StateMark {
   readonly symbol: string;
@@ -8,13 +8,12 @@ export interface StateMark {
 }
 
 /** It stands where it is read: `= 36`, `+ 4` while 4 is typed, and `32 +` while a total waits. */
-export function stateMarkOf(state: CalcState, isChangingRow: boolean): StateMark | null {
-  const { justEvaluated, pendingOp, expression, display } = state;
+export function stateMarkOf(state: CalcState): StateMark | null {
+  const { justEvaluated, pendingOp, isOperatorWaiting } = state;
   if (justEvaluated) return { symbol: '=', side: 'before' };
   if (!pendingOp) return null;
   const symbol = OPERATOR_SYMBOLS[pendingOp];
-  const isWaiting = !isChangingRow && expression.endsWith(symbol) && display !== MINUS;
-  return { symbol, side: isWaiting ? 'after' : 'before' };
+  return { symbol, side: isOperatorWaiting ? 'after' : 'before' };
 }
 
 export function noteOf({ note, rounded }: CalcState, refusal: string | null): DisplayNote | null {

@@ -1,22 +1,10 @@
-import {
-  createContext,
-  createElement,
-  memo,
-  useContext,
-  useEffect,
-  useImperativeHandle,
-  useState,
-  type ComponentType,
-  type ReactElement,
-  type Ref,
-} from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { memo, useEffect, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createCSSAnimatedComponent } from 'react-native-reanimated';
 
 import { selectReducesMotion, useStore } from '@/store';
 import { highlightOf, type Face } from '@/theme';
 import type { HighlightLevel } from '@/types/settings';
-
-import type { FadingView } from './FadingView';
 
 export interface KeyHighlight {
   /** Lights the key until told otherwise. */
@@ -46,8 +34,7 @@ interface Light {
 
 const FADING_SHARE = 0.25;
 
-/** Until it has been loaded, a highlight goes out without a fade. */
-export const FadingViewContext = createContext<typeof FadingView | undefined>(undefined);
+const FadingView = createCSSAnimatedComponent(View);
 
 function createHighlight(setLight: (light: Light) => void): KeyHighlight & { stop: () => void } {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -86,7 +73,6 @@ const Ring = memo(function Ring({ face, level, borderRadius, isRefused }: RingPr
 /** The ring and tint between a key's face and its label. The fade runs outside JavaScript. */
 export function KeyHighlightLayer(props: KeyHighlightLayerProps): ReactElement | null {
   const { ref, testID, ...ring } = props;
-  const Fading = useContext(FadingViewContext);
   const [light, setLight] = useState<Light>();
   const [highlight] = useState(() => createHighlight(setLight));
   useImperativeHandle(ref, () => highlight, [highlight]);
@@ -94,11 +80,11 @@ export function KeyHighlightLayer(props: KeyHighlightLayerProps): ReactElement |
   if (!light) return null;
 
   const { opacity, isRefused, fadeMs } = light;
-  const fade = Fading && { transitionProperty: 'opacity' as const, transitionDuration: fadeMs };
-  return createElement(
-    (Fading ?? View) as ComponentType<ViewProps>,
-    { testID, style: [styles.layer, { opacity, ...fade }] },
-    <Ring {...ring} isRefused={isRefused} />
+  const fade = { transitionProperty: 'opacity' as const, transitionDuration: fadeMs };
+  return (
+    <FadingView testID={testID} style={[styles.layer, { opacity, ...fade }]}>
+      <Ring {...ring} isRefused={isRefused} />
+    </FadingView>
   );
 }
 

@@ -29,6 +29,8 @@ export interface CalcState {
   /** Whether the display is not the exact value, and so carries the ≈ mark. */
   readonly rounded: boolean;
   readonly pendingOp: Operator | null;
+  /** Nothing has been typed after `pendingOp`, so the display shows what it will work on. */
+  readonly isOperatorWaiting: boolean;
   /** The result, or what `pendingOp` will work on, at 20 digits. */
   readonly accumulator: string;
   readonly justEvaluated: boolean;
@@ -106,6 +108,7 @@ function deriveState(calculation: Calculation, twoDecimals: boolean): CalcState 
     display: text,
     rounded,
     pendingOp: pendingOperator(calculation),
+    isOperatorWaiting: !change && sum.terms.length > 0 && isBlank(sum.current.entry),
     get accumulator() {
       const value = change
         ? sum.terms[change.index - 1]?.accumulator
@@ -119,7 +122,9 @@ function deriveState(calculation: Calculation, twoDecimals: boolean): CalcState 
 }
 
 const usualStateOf = memoizeWeakly((calculation: Calculation) => deriveState(calculation, false));
-const twoDecimalStateOf = memoizeWeakly((calculation: Calculation) => deriveState(calculation, true));
+const twoDecimalStateOf = memoizeWeakly((calculation: Calculation) =>
+  deriveState(calculation, true)
+);
 
 /** Derived once for each calculation, however many parts of the screen ask. */
 export function calcStateOf(calculation: Calculation, twoDecimals = false): CalcState {

@@ -35,7 +35,9 @@ export function divideOut({ s, n, d }: Fraction, precision: Decimal.Constructor)
 }
 
 /** The value at 20 significant digits. */
-export const toDecimal = memoizeWeakly(({ fraction }: ExactValue) => divideOut(fraction, Decimal20));
+export const toDecimal = memoizeWeakly(({ fraction }: ExactValue) =>
+  divideOut(fraction, Decimal20)
+);
 
 /** `rounded` as a value of its own, marked approximate if it differs from `value`. */
 export function standInFor(value: ExactValue, rounded: Decimal): ExactValue {

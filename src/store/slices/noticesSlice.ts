@@ -1,8 +1,19 @@
 import type { StateCreator } from 'zustand';
 
+export interface Answer {
+  readonly label: string;
+  readonly testID: string;
+  readonly onChoose: () => void;
+}
+
 export interface Question {
   readonly title: string;
   readonly detail?: string;
+  /** Besides Cancel. The first is the main one. */
+  readonly answers: readonly Answer[];
+}
+
+interface Confirmation extends Omit<Question, 'answers'> {
   readonly confirmLabel: string;
   readonly onConfirm: () => void;
 }
@@ -13,9 +24,11 @@ export interface NoticesSlice {
   toast: { readonly message: string } | null;
   /** Why the last key was refused, until a key is accepted or the screen changes. */
   refusal: string | null;
+  ask: (question: Question) => void;
   /** Where a setting has turned the question off, `isWanted` is false and it counts as confirmed. */
-  askToConfirm: (question: Question, isWanted?: boolean) => void;
-  answerQuestion: (isConfirmed: boolean) => void;
+  askToConfirm: (confirmation: Confirmation, isWanted?: boolean) => void;
+  /** With no answer, it is cancelled. */
+  closeQuestion: (answer?: Answer) => void;
   showToast: (message: string) => void;
   hideToast: () => void;
 }
@@ -24,12 +37,15 @@ export const noticesSlice: StateCreator<NoticesSlice> = (set, get) => ({
   question: null,
   toast: null,
   refusal: null,
-  askToConfirm: (question, isWanted = true) =>
-    isWanted ? set({ question }) : question.onConfirm(),
-  answerQuestion: (isConfirmed) => {
-    const { question } = get();
+  ask: (question) => set({ question }),
+  askToConfirm: ({ confirmLabel, onConfirm, ...words }, isWanted = true) => {
+    const answers = [{ label: confirmLabel, testID: 'dialog-confirm', onChoose: onConfirm }];
+    if (isWanted) get().ask({ ...words, answers });
+    else onConfirm();
+  },
+  closeQuestion: (answer) => {
     set({ question: null });
-    if (isConfirmed) question?.onConfirm();
+    answer?.onChoose();
   },
   showToast: (message) => set({ toast: { message } }),
   hideToast: () => set({ toast: null }),
