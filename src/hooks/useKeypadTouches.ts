@@ -15,7 +15,7 @@ import { useHands } from './useHands';
 
 interface KeypadSurface<Key> {
   readonly view: RefObject<View | null>;
-  readonly rows: readonly (readonly Key[])[];
+  readonly rows: readonly (readonly (Key | null)[])[];
   readonly gap: number;
 }
 

@@ -56,16 +56,20 @@ function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
     <View {...HOLD_TOUCHES} ref={view} collapsable={false} style={[styles.keypad, { gap }]}>
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={[styles.row, { gap }]}>
-          {row.map((spec) => (
-            <Key
-              key={spec.name}
-              spec={spec}
-              controller={controller}
-              size={layout.key}
-              level={level}
-              testID={testIDPrefix + spec.name}
-            />
-          ))}
+          {row.map((spec, column) =>
+            !spec ? (
+              <View key={`empty-${column}`} style={layout.key} />
+            ) : (
+              <Key
+                key={spec.name}
+                spec={spec}
+                controller={controller}
+                size={layout.key}
+                level={level}
+                testID={testIDPrefix + spec.name}
+              />
+            )
+          )}
         </View>
       ))}
     </View>

@@ -21,7 +21,8 @@ export interface KeySpec<Action> {
   readonly selectIsPending?: (state: StoreState) => boolean;
 }
 
-export type KeyRows<Action> = readonly (readonly KeySpec<Action>[])[];
+/** `null` keeps a key's place empty. */
+export type KeyRows<Action> = readonly (readonly (KeySpec<Action> | null)[])[];
 
 export function digitKeys(...digits: Digit[]): KeySpec<EntryKey>[] {
   return digits.map((digit) => ({

@@ -22,7 +22,7 @@ interface KeyboardTarget<Action> {
 /** Works a keypad from a hardware keyboard. */
 export function createKeypadKeyboard<Action>(target: KeyboardTarget<Action>): HardwareKeyHandlers {
   const { rows, actions, controller, format } = target;
-  const keys = rows.flat();
+  const keys = rows.flat().filter((key) => key !== null);
   // Holds only while the entry is the one that this keyboard left.
   let grouped: { readonly typedAs: string; readonly entry: Entry | null } | null = null;
 
@@ -46,7 +46,7 @@ export function createKeypadKeyboard<Action>(target: KeyboardTarget<Action>): Ha
     return outcome;
   }
 
-  const controlOf = (key: KeySpec<Action> | undefined): HTMLElement | undefined =>
+  const controlOf = (key?: KeySpec<Action> | null): HTMLElement | null | undefined =>
     key && (controller.mountedKeys.get(key.action)?.control.current as unknown as HTMLElement);
 
   return {
@@ -62,7 +62,8 @@ export function createKeypadKeyboard<Action>(target: KeyboardTarget<Action>): Ha
     },
 
     onArrow(across, down) {
-      const hasFocus = (key: KeySpec<Action>): boolean => controlOf(key) === document.activeElement;
+      const hasFocus = (key: KeySpec<Action> | null): boolean =>
+        controlOf(key) === document.activeElement;
       const row = rows.findIndex((keysInRow) => keysInRow.some(hasFocus));
       const next =
         row < 0 ? keyFor('5') : rows[row + down]?.[rows[row]!.findIndex(hasFocus) + across];

@@ -28,7 +28,7 @@ export function isStillOn(target: Rect | null, landing: Point, now: Point): bool
 
 /** The key at a point. Each key owns half of the gap around it, so a near miss still counts. */
 export function keyAt<Key>(
-  rows: readonly (readonly Key[])[],
+  rows: readonly (readonly (Key | null)[])[],
   keypad: Rect,
   gap: number,
   point: Point
@@ -41,6 +41,6 @@ export function keyAt<Key>(
   const width = (keypad.width + gap) / row.length;
   const column = Math.floor((point.x - left) / width);
   const key = row[column];
-  if (key === undefined) return null;
+  if (!key) return null;
   return { key, cell: { x: left + column * width, y: top + rowIndex * height, width, height } };
 }
