@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { announcements } from '@/services/announcements';
 import { convert } from '@/services/converter';
 import { announce } from '@/services/feedback';
-import { editEntry, type EntryKey } from '@/services/numbers';
+import { editEntry, isBlank, type EntryKey } from '@/services/numbers';
 import { useStore } from '@/store';
 import { giveFeedback, refused, type PressOutcome } from '@/store/feedback';
 import type { KeypadActions } from '@/store/keypadActions';
@@ -23,35 +23,32 @@ export function useConverterActions(): ConverterActions {
   return useMemo(() => {
     const { getState } = useStore;
 
-    function press(key: EntryKey | 'clear'): PressOutcome {
-      const { refusal } = getState().pressAmountKey(key === 'clear' ? 'clearEntry' : key) ?? {};
+    function enter(key: EntryKey): PressOutcome {
+      const { refusal } = getState().pressAmountKey(key) ?? {};
       return refusal
         ? refused(refusal)
         : { announcement: announcements.amountKey(getState(), numberFormat) };
     }
 
+    function clear(): PressOutcome {
+      const { converter, settings, askToConfirm } = getState();
+      if (!settings.confirmClear || isBlank(converter.amount)) return enter('clearEntry');
+      askToConfirm({
+        title: 'Clear amount?',
+        confirmLabel: 'Clear',
+        onConfirm: () => announce(enter('clearEntry').announcement!),
+      });
+      return {};
+    }
+
     function swap(): void {
-      const { converter, settings, askToConfirm, swapCurrencies } = getState();
-      const { fromCode, toCode } = converter;
-      function onConfirm(): void {
-        swapCurrencies();
-        announce(announcements.swap(getState(), numberFormat));
-      }
-      askToConfirm(
-        {
-          title: `Swap ${fromCode} and ${toCode}?`,
-          detail: `The amount will convert from ${toCode} to ${fromCode}.`,
-          confirmLabel: 'Swap',
-          onConfirm,
-        },
-        settings.confirmSwap
-      );
+      getState().swapCurrencies(() => announce(announcements.swap(getState(), numberFormat)));
     }
 
     return {
-      press,
+      press: (key) => (key === 'clear' ? clear() : enter(key)),
       swap,
-      clear: () => giveFeedback(press('clear')),
+      clear: () => giveFeedback(clear()),
       wouldRefuse: (key) => 'refusal' in editEntry(getState().converter.amount, key),
       entry: () => getState().converter.amount,
       copy: () => void copy(convert(getState().converter, getState().snapshot.rates).decimalText),

@@ -21,11 +21,11 @@ export function CurrencyPickerScreen({ navigation, route }: CurrencyPickerProps)
   const currentCode = useStore(({ converter }) => converter[side]);
 
   const choose = useCallback(
-    (code: string) => {
-      useStore.getState().chooseCurrency(side, code);
-      announce.conversion();
-      navigation.goBack();
-    },
+    (code: string) =>
+      useStore.getState().chooseCurrency(side, code, () => {
+        announce.conversion();
+        navigation.goBack();
+      }),
     [announce, navigation, side]
   );
 

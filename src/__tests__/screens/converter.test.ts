@@ -54,6 +54,25 @@ test('check 10: a confirmed swap turns the pair round and keeps the amount', asy
   expect(shown()).toEqual(['EUREuro', '92', 'USDUS Dollar', '100.00']);
 });
 
+test('with Confirm before clear, Clear asks whenever there is an amount to lose', async () => {
+  await launch({ confirmClear: true });
+  await press('tab-converter');
+  await typeAmount('42');
+  await press('amount-clear');
+  expect(textOf('dialog')).toContain('Clear amount?');
+  await press('dialog-cancel');
+  expect(textOf('converter-amount')).toBe('42');
+  await press('amount-clear', 'dialog-confirm');
+  expect(textOf('converter-amount')).toBe('0');
+  await press('amount-clear');
+  expect(textsOf('dialog')).toEqual([]);
+
+  await press('tab-calculator');
+  await type('7>');
+  await press('amount-clear', 'dialog-cancel');
+  expect(textOf('converter-amount')).toBe('7');
+});
+
 test('check 11: offline on a fresh install, the bundled rates convert', async () => {
   device.isConnected = false;
   await launch();

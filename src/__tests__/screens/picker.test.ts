@@ -37,6 +37,29 @@ test.each([
   expect(['rate-line', 'converter-amount'].map(textOf)).toEqual(['1 EUR = 1.0870 USD', '92']);
 });
 
+test.each([
+  ['from', 'EUR'],
+  ['to', 'USD'],
+])("%s: with Confirm before swap, only the other side's %s asks", async (side, other) => {
+  await launch({ confirmSwap: true });
+  await press('tab-converter', `${side}-currency`);
+  search(other);
+  await press(`currency-${other}`);
+  expect(textOf('dialog')).toContain('Swap USD and EUR?');
+  await press('dialog-cancel', 'nav-back');
+  expect(textOf('rate-line')).toBe('1 USD = 0.9200 EUR');
+
+  await press(`${side}-currency`);
+  search(other);
+  await press(`currency-${other}`, 'dialog-confirm');
+  expect(textOf('rate-line')).toBe('1 EUR = 1.0870 USD');
+
+  await press(`${side}-currency`);
+  search('JPY');
+  await press('currency-JPY');
+  expect(textOf(`${side}-currency`)).toContain('JPY');
+});
+
 test('more rows are drawn as the list is scrolled, and a search starts again with a screenful', async () => {
   await launch();
   await press('tab-converter', 'to-currency');
