@@ -9,11 +9,13 @@ const provider = loopbackProvider(test);
 test('a second refresh reaches the provider past the cache, with no preflight', async ({
   page,
 }) => {
+  // As the provider's, the ETag stays the same while rows change.
   provider.respond = (response) =>
     response
-      .writeHead(200, {
+      .writeHead(provider.requests.at(-1).headers['if-none-match'] ? 304 : 200, {
         'access-control-allow-origin': '*',
         'cache-control': 'public, max-age=86400',
+        etag: '"newest-date"',
       })
       .end(JSON.stringify(providerReply({ EUR: provider.requests.length })));
   await page.addInitScript((url) => {

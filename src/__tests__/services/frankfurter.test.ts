@@ -28,7 +28,7 @@ test('a plain GET that no cache may answer gives each rate with its date', async
     'GET',
     '/v2/rates?base=USD',
     undefined,
-    'no-cache',
+    'no-store, no-cache',
   ]);
   expect(snapshot).toMatchObject({
     base: 'USD',
@@ -39,15 +39,18 @@ test('a plain GET that no cache may answer gives each rate with its date', async
   });
 });
 
-test.each([
-  ['2026-10-17', seconds('2026-10-16')],
-  ['2026-10-18', seconds('2026-10-16')],
-  ['2026-10-19', undefined],
-  ['2099-01-01', undefined],
-])('a row of %s in a reply of 2026-10-16 is dated %s', async (date, expected) => {
-  const { rates, dates, timestamp } = await fetchFrom(json([row('KPW', 130, { date }), ...GOOD]));
-  expect([rates.KPW, dates.KPW]).toEqual([expected && 130, expected]);
-  expect(timestamp).toBe(seconds('2026-10-16'));
+test.each(['2026-10-17', '2026-10-18', '2026-10-19', '2099-01-01'])(
+  'a row of %s keeps its date among those of Friday 2026-10-16',
+  async (date) => {
+    const { rates, dates, timestamp } = await fetchFrom(json([row('KPW', 130, { date }), ...GOOD]));
+    expect([rates.KPW, dates.KPW, timestamp]).toEqual([130, seconds(date), seconds(date)]);
+    expect(dates.EUR).toBe(seconds('2026-10-16'));
+  }
+);
+
+test('of two rows for one currency, the later counts', async () => {
+  const { rates } = await fetchFrom(json([...GOOD, row('EUR', 5, { date: '2026-10-15' })]));
+  expect(rates.EUR).toBe(0.92);
 });
 
 test.each([1e-6, 1e12])('a rate of %d is within the limits', async (rate) => {

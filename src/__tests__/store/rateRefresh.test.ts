@@ -174,6 +174,36 @@ test('fetched rates outlast a clock that is set back', async () => {
   expect(await rateLine()).toBe('1 USD = 0.9200 EUR');
 });
 
+test('stored rates with a future date give way to the next reply', async () => {
+  device.reply = replyWith(providerReply({ EUR: 5 }, '2099-01-01'));
+  await launch();
+  await restart();
+  expect(await rateLine()).toBe('1 USD = 5.0000 EUR');
+  expect(textOf('rates-date')).toContain('1 Jan 2099');
+  device.reply = replyWith(providerReply());
+  await returnAfter(7 * HOUR);
+  expect(await rateLine()).toBe('1 USD = 0.9200 EUR');
+});
+
+describe('with the clock before the date of the bundled rates', () => {
+  beforeEach(() => jest.setSystemTime(BUNDLED_SNAPSHOT.timestamp * 1000 - 2400 * HOUR));
+
+  test('a reply that has replaced them is still in use after a restart', async () => {
+    await launch();
+    device.isConnected = false;
+    await restart();
+    expect(await rateLine()).toBe('1 USD = 0.9200 EUR');
+  });
+
+  test('they still replace the older rates that an earlier release stored', async () => {
+    const { timestamp, rates } = BUNDLED_SNAPSHOT;
+    store('rates', { ...BUNDLED_SNAPSHOT, timestamp: timestamp - 1, rates: { ...rates, EUR: 5 } });
+    device.isConnected = false;
+    await launch();
+    expect(useStore.getState().snapshot.rates.EUR).toBe(rates.EUR);
+  });
+});
+
 describe('version 1 rates', () => {
   function storeRates(timestamp, fetchedSeconds = timestamp) {
     const rates = { ...BUNDLED_SNAPSHOT.rates, EUR: 5, GBP: undefined, KPW: 130 };

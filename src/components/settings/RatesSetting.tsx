@@ -7,11 +7,13 @@ import { localTime, utcTime } from '@/services/dates';
 import { useStore } from '@/store';
 
 export function RatesSetting(): ReactElement {
-  const { source, fetchedAt, timestamp } = useStore((state) => state.snapshot);
+  const { source, fetchedAt } = useStore((state) => state.snapshot);
   const isRefreshing = useStore(({ refresh }) => refresh !== null);
   const refreshRates = useStore((state) => state.refreshRates);
   const lastUpdate =
-    source === 'bundled' ? `${utcTime(timestamp)} (built in)` : localTime(fetchedAt);
+    source === 'bundled'
+      ? `${utcTime(Date.parse(fetchedAt) / 1000)} (built in)`
+      : localTime(fetchedAt);
 
   return (
     <>

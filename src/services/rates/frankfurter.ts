@@ -1,13 +1,10 @@
 import { z } from 'zod/v3';
 
-import { DAY_SECONDS } from '@/services/dates';
-
-import { REVALIDATION } from './revalidation';
 import { isUsableRate, snapshotSchema, type RateSnapshot, type RateSource } from './snapshot';
+import { UNCACHED } from './uncached';
 
 const CUT_OFF_MS = 10_000;
 const LARGEST_REPLY_BYTES = 1_000_000;
-const FURTHEST_AHEAD_SECONDS = 2 * DAY_SECONDS;
 
 const rowSchema = z.object({
   date: z
@@ -24,21 +21,18 @@ const replySchema = z
   .refine((rows) => !rows.some((row) => otherBaseSchema.safeParse(row).success), 'Another base');
 
 function snapshotOf(reply: unknown, now: Date): RateSnapshot {
-  const usable = replySchema
+  const rows = replySchema
     .parse(reply)
     .flatMap((row) => rowSchema.safeParse(row).data ?? [])
     .filter(({ quote, rate }) => isUsableRate(quote, rate))
+    // Oldest first, so that of two rows for one currency the later counts.
     .sort((one, other) => one.date - other.date);
 
-  // The clock may be wrong, so the median stands for today. Some central banks publish tomorrow's
-  // rate, which under its own date would keep out the replies that follow.
-  const median = usable[Math.floor((usable.length - 1) / 2)]?.date ?? 0;
-  const rows = usable.filter(({ date }) => date <= median + FURTHEST_AHEAD_SECONDS);
   return snapshotSchema.parse({
     base: 'USD',
-    timestamp: median,
+    timestamp: rows.at(-1)?.date,
     rates: Object.fromEntries(rows.map(({ quote, rate }) => [quote, rate])),
-    dates: Object.fromEntries(rows.map(({ quote, date }) => [quote, Math.min(date, median)])),
+    dates: Object.fromEntries(rows.map(({ quote, date }) => [quote, date])),
     fetchedAt: now.toISOString(),
     source: 'network',
   });
@@ -46,7 +40,8 @@ function snapshotOf(reply: unknown, now: Date): RateSnapshot {
 
 async function download(url: string, signal: AbortSignal): Promise<string> {
   const response = await fetch(url, {
-    ...REVALIDATION,
+    // The provider's ETag follows only its newest date, so revalidating could give old rows.
+    ...UNCACHED,
     signal,
     credentials: 'omit',
     referrerPolicy: 'no-referrer',

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { isCurrencyCode } from '@/services/currencies';
-import { DAY_SECONDS, startOfUtcDay } from '@/services/dates';
+import { DAY_SECONDS } from '@/services/dates';
 
 export interface RateSnapshot {
   readonly base: 'USD';
@@ -23,7 +23,7 @@ const TOO_FEW_RATES = 90;
 const SMALLEST_RATE = 1e-6;
 const LARGEST_RATE = 1e12;
 const REFRESH_AFTER_MS = 6 * 3_600_000;
-const STALE_AFTER_SECONDS = 7 * DAY_SECONDS;
+const WARN_BEYOND_DAYS = 7;
 
 /** USD is left out: it is 1 on any day, so it has neither a rate to read nor a date. */
 export function isUsableRate(code: string, rate: unknown): rate is number {
@@ -57,12 +57,12 @@ export function dateOfRate({ dates, timestamp }: RateSnapshot, code: string): nu
   return dates?.[code] ?? timestamp;
 }
 
-/** The date to show for a conversion: that of its oldest rate, and never one after today. */
-export function dateOfRates(snapshot: RateSnapshot, codes: string[], now: number): number {
+/** The date to show for a conversion: that of its oldest rate. */
+export function dateOfRates(snapshot: RateSnapshot, codes: string[]): number {
   const dates = codes
     .filter((code) => hasDatedRate(snapshot, code))
     .map((code) => dateOfRate(snapshot, code));
-  return Math.min(...dates, snapshot.timestamp, startOfUtcDay(now / 1000));
+  return Math.min(...dates, snapshot.timestamp);
 }
 
 export function isRefreshDue({ fetchedAt }: RateSnapshot, now: number): boolean {
@@ -71,6 +71,9 @@ export function isRefreshDue({ fetchedAt }: RateSnapshot, now: number): boolean 
   return age < 0 || age > REFRESH_AFTER_MS;
 }
 
-export function isStale(date: number, now: number): boolean {
-  return now / 1000 - date > STALE_AFTER_SECONDS;
+/** Why a rate's date, in Unix seconds, is not to be trusted; null if it is near enough to `now`. */
+export function dateWarning(date: number, now: number): string | null {
+  const daysOld = (now / 1000 - date) / DAY_SECONDS;
+  if (Math.abs(daysOld) <= WARN_BEYOND_DAYS) return null;
+  return daysOld > 0 ? `over ${WARN_BEYOND_DAYS} days old` : 'in the future';
 }

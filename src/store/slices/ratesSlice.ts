@@ -4,8 +4,8 @@ import { logFailure } from '@/services/log';
 import {
   BUNDLED_SNAPSHOT,
   dateOfRates,
+  dateWarning,
   isRefreshDue,
-  isStale,
   isUpdateOf,
   mergeRates,
   rateSource,
@@ -52,8 +52,9 @@ export const ratesSlice: StateCreator<
   /** `latest` is undefined if there was no usable reply. */
   function finish(latest: RateSnapshot | void): void {
     const { snapshot, refresh, isOffline, showToast, placeRefreshFailure } = get();
-    const isUpdated = latest !== undefined && isUpdateOf(snapshot, latest);
-    set({ refresh: null, snapshot: isUpdated ? mergeRates(snapshot, latest) : snapshot });
+    const now = Date.now();
+    const isUpdated = latest !== undefined && isUpdateOf(snapshot, latest, now);
+    set({ refresh: null, snapshot: isUpdated ? mergeRates(snapshot, latest, now) : snapshot });
 
     if (refresh === 'manual') {
       showToast(isUpdated ? 'Rates updated' : FAILED);
@@ -110,10 +111,14 @@ export const ratesSlice: StateCreator<
 
 /** The date of the converter's rates, in Unix seconds. */
 export function selectRatesDate({ snapshot, converter }: RatesSlice & ConverterSlice): number {
-  return dateOfRates(snapshot, [converter.fromCode, converter.toCode], Date.now());
+  return dateOfRates(snapshot, [converter.fromCode, converter.toCode]);
 }
 
-/** A selector, so that the clock is read again whenever anything happens. */
+/** The words to show beside that date, if any. As a selector, it reads the clock at every change. */
+export function selectRatesWarning(state: RatesSlice & ConverterSlice): string | null {
+  return dateWarning(selectRatesDate(state), Date.now());
+}
+
 export function selectAreRatesOld(state: RatesSlice & ConverterSlice): boolean {
-  return isStale(selectRatesDate(state), Date.now());
+  return selectRatesWarning(state) !== null;
 }
