@@ -45,7 +45,7 @@ export function SettingsScreen(): ReactElement {
       <TextSizePreview />
       <ThemeSetting />
       <SegmentedSetting name="highlightIntensity" options={HIGHLIGHT_LEVELS} />
-      <ToggleSetting name="simplifiedUi" hint="Hides History, Copy, the list and Bring back" />
+      <ToggleSetting name="simplifiedUi" hint="Hides the calculator's History and Copy buttons" />
       <ToggleSetting name="twoDecimals" hint="Shows answers to two places, such as ≈18.68" />
 
       <SectionTitle title="Sensory" />
