@@ -1,8 +1,4 @@
-const PHONES = {
-  presets: ['babel-preset-expo'],
-  // Metro understands import(); Jest needs it turned into require.
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
-};
+const PHONES = { presets: ['babel-preset-expo'] };
 
 // Only phones need each worklet a second time, as text. The preset cannot pass this option on.
 const WEB = {

@@ -1,3 +1,7 @@
+import { readdirSync, statSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
+import versionTwo from '../src/__tests__/fixtures/stored-version-2.json';
 import { PALETTES } from '../src/theme/palettes';
 import { expect, test as base } from './support/app';
 import { startHost } from './support/host';
@@ -14,9 +18,20 @@ const test = base.extend({
 
 test.use({ serviceWorkers: 'allow' });
 
+const installed = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+
 async function visit(page, url) {
   await page.goto(url);
-  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  await installed(page);
+}
+
+const returnToApp = (page) =>
+  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+async function reconnect(page) {
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
 }
 
 const heldFiles = (page) =>
@@ -25,6 +40,15 @@ const heldFiles = (page) =>
     const requests = await Promise.all(stores.map((store) => store.keys()));
     return requests.flat().map(({ url }) => url.split('?')[0]);
   });
+
+const heldScripts = async (page) =>
+  (await heldFiles(page))
+    .filter((url) => url.endsWith('.js'))
+    .map((url) => basename(url))
+    .sort();
+
+const holdsOnly = (page, scripts) =>
+  expect.poll(() => heldScripts(page), { timeout: 30_000 }).toEqual(scripts);
 
 for (const folder of ['/', '/apps/calculator/']) {
   test.describe(`from ${folder}`, () => {
@@ -83,14 +107,9 @@ for (const folder of ['/', '/apps/calculator/']) {
       await visit(page, host.url);
       await app.type('12*3=');
 
-      await host.publishNewBuild();
-      await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-      await expect
-        .poll(
-          async () => (await heldFiles(page)).filter((url) => /\/(?!new-)[^/]+\.js$/.test(url)),
-          { timeout: 30_000 }
-        )
-        .toEqual([]);
+      await host.publish(['new-build.js']);
+      await returnToApp(page);
+      await holdsOnly(page, ['new-build.js']);
       host.stop();
       await app.click('tab-settings', 'themeId-light', 'tab-calculator', 'open-history');
       await expect(app.get('history-entry')).toContainText('12 × 3 = 36');
@@ -101,6 +120,77 @@ for (const folder of ['/', '/apps/calculator/']) {
       await app.click('open-history');
       await expect(app.get('history-entry')).toContainText('12 × 3 = 36');
     });
+  });
+}
+
+test('the app is one script of at most 2.5 MB, which the worker holds', async ({
+  app,
+  page,
+  host,
+}) => {
+  const scripts = readdirSync('dist/_expo', { recursive: true }).filter((path) =>
+    path.endsWith('.js')
+  );
+  expect(scripts).toHaveLength(1);
+  expect(statSync(join('dist/_expo', scripts[0])).size).toBeLessThanOrEqual(2_500_000);
+  await visit(page, host.url);
+  await expect(app.get('key-1')).toBeVisible();
+  expect(await heldScripts(page)).toEqual([basename(scripts[0])]);
+});
+
+test('a copy installed with two scripts updates to one, with its data', async ({
+  app,
+  page,
+  host,
+}) => {
+  async function showsTheData() {
+    const colour = page.locator('meta[name="theme-color"]');
+    await expect(colour).toHaveAttribute('content', PALETTES.ocean_blue.background);
+    await app.click('tab-converter');
+    await expect(app.get('from-currency')).toContainText('GBP');
+    await app.click('tab-calculator', 'open-history');
+    await expect(app.get('history-entry')).toHaveCount(4);
+    await expect(app.get('history-entry').first()).toContainText('(2 + 3) × 4 = 20');
+    await app.click('nav-back');
+  }
+
+  await host.publish(['first.js', 'second.js']);
+  await page.goto(`${host.url}manifest.json`);
+  await page.evaluate((items) => {
+    for (const [key, item] of Object.entries(items)) localStorage[key] = JSON.stringify(item);
+  }, versionTwo);
+  await visit(page, host.url);
+  await holdsOnly(page, ['first.js', 'second.js']);
+  await showsTheData();
+
+  await host.publish(['only.js']);
+  await page.reload();
+  await holdsOnly(page, ['only.js']);
+  host.stop();
+  await page.reload();
+  await expect(page.locator('body script[src]')).toHaveAttribute('src', /only\.js$/);
+  await showsTheData();
+});
+
+for (const [occasion, happen] of [
+  ['the app is returned to', returnToApp],
+  ['the connection is back', reconnect],
+]) {
+  test(`a failed install is tried again when ${occasion}`, async ({ app, page, host }) => {
+    const refusal = host.refuseOnce(/key-click/);
+    await page.goto(host.url);
+    await refusal;
+    // The browser forgets a worker whose first install has failed.
+    await expect
+      .poll(() => page.evaluate(() => navigator.serviceWorker.getRegistrations()))
+      .toEqual([]);
+
+    await happen(page);
+    await installed(page);
+    host.stop();
+    await page.reload();
+    await app.type('12*3=');
+    await app.shows('calc-display', '36');
   });
 }
 

@@ -2,20 +2,28 @@ import { useEffect } from 'react';
 
 import { logFailure } from '@/services/log';
 
+/** Registering again retries an install that failed. Updating looks for a new build. */
+function fetchNewestBuild(): void {
+  navigator.serviceWorker
+    .register('sw.js')
+    .then((registration) => registration.active && registration.update())
+    .catch(logFailure);
+}
+
 /** Has the service worker, which only a finished build has, keep the newest build's files. */
 export function useOfflineCopy(isStarted: boolean): void {
   useEffect(() => {
     // Browsers offer no workers to a page that came over plain HTTP.
     if (__DEV__ || !isStarted || !('serviceWorker' in navigator)) return undefined;
-    const { serviceWorker } = navigator;
-    serviceWorker.register('sw.js').catch(logFailure);
+    fetchNewestBuild();
 
     // The browser looks only as a page loads, and an installed app can stay open for weeks.
-    function lookForNewBuild(): void {
-      if (document.hidden) return;
-      serviceWorker.ready.then((registration) => registration.update()).catch(logFailure);
-    }
-    document.addEventListener('visibilitychange', lookForNewBuild);
-    return () => document.removeEventListener('visibilitychange', lookForNewBuild);
+    const listening = new AbortController();
+    const { signal } = listening;
+    document.addEventListener('visibilitychange', () => document.hidden || fetchNewestBuild(), {
+      signal,
+    });
+    window.addEventListener('online', fetchNewestBuild, { signal });
+    return () => listening.abort();
   }, [isStarted]);
 }
