@@ -21,21 +21,22 @@ const table = Object.entries(currencies)
   }))
   .sort((one, other) => one.code.localeCompare(other.code));
 
-function countriesUsing(code: string): string[] {
-  return Object.values(countries)
-    .filter(({ currency }) => currency.some((used) => used === code))
-    .flatMap(({ name, alias = [] }) => [
+// The package lists a country's everyday currency first, and search relies on that order.
+const countryCurrencies = Object.fromEntries(
+  Object.values(countries).flatMap(({ name, alias = [], currency }) => {
+    const codes = currency.filter((used) => table.some(({ code }) => code === used));
+    const names = [
       name,
-      ...(name.startsWith('Saint ') ? [name.replace('Saint', 'St')] : []),
+      name.replace(/^Saint /, 'St '),
       ...alias.filter((other) => !MISLEADING_ALIAS.test(other)),
-    ]);
-}
-
-const countryNames = Object.fromEntries(table.map(({ code }) => [code, countriesUsing(code)]));
+    ];
+    return codes.length > 0 ? names.map((each) => [each, codes]) : [];
+  })
+);
 const flags = table.map(({ flag }) => flag).filter(Boolean);
 
 writeFileSync('src/services/currencies/currencyTable.json', JSON.stringify(table));
-writeFileSync('src/services/currencies/countryNames.json', JSON.stringify(countryNames));
+writeFileSync('src/services/currencies/countryCurrencies.json', JSON.stringify(countryCurrencies));
 writeFileSync(
   'src/services/currencies/flagArt.ts',
   `// Written by \`npm run currencies:update\`. One import a flag, since Metro drops no unused code.

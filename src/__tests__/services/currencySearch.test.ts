@@ -1,5 +1,7 @@
-import { CURRENCIES } from '@/services/currencies';
-import countryNames from '@/services/currencies/countryNames.json';
+import { countries } from 'countries-list';
+
+import { CURRENCIES, isCurrencyCode } from '@/services/currencies';
+import countryCurrencies from '@/services/currencies/countryCurrencies.json';
 import { EVERYDAY_NAMES } from '@/services/currencies/everydayNames';
 import { pickerItems } from '@/services/currencies/search';
 
@@ -34,6 +36,21 @@ test.each([
   ['St. Lucia', 'XCD'],
   ['Antigua & Barbuda', 'XCD'],
   ['Côte d’Ivoire', 'XOF'],
+  ['hongkong', 'HKD'],
+  ['hongkong dollars', 'HKD'],
+  ['rupee srilanka', 'LKR'],
+  ['swissfrancs', 'CHF'],
+  ['Ice land', 'ISK'],
+  ['Trinidad an', 'TTD'],
+  ['trinidad&tob', 'TTD'],
+  ['trinidadtobago', 'TTD'],
+  ['St. Vincent & th', 'XCD'],
+  ['Democratic Republic of Congo', 'CDF'],
+  ['El Salvador', 'USD SVC'],
+  ['Salvador', 'USD SVC'],
+  ['salvador colon', 'SVC'],
+  ['Timor Leste', 'USD'],
+  ['\u202aJapan?\u202c', 'JPY'],
   ['uk', 'GBP UAH'],
   ['ron', 'RON DKK ISK NOK SEK'],
   ['pakistan', 'PKR'],
@@ -62,11 +79,33 @@ test.each([
 test('every code and name puts its currency first, and every other name finds it', () => {
   for (const { code, name } of CURRENCIES) {
     expect([found(code)[0], found(name)[0], found(`${name}s`)[0]]).toEqual([code, code, code]);
-    expect(countryNames[code].length).toBeGreaterThan(0);
+    expect(Object.values(countryCurrencies).flat()).toContain(code);
   }
-  for (const [code, names] of [countryNames, EVERYDAY_NAMES].flatMap(Object.entries)) {
+  for (const [code, names] of Object.entries(EVERYDAY_NAMES)) {
     for (const name of names) expect(found(name)).toContain(code);
   }
+});
+
+test('every country puts its everyday currency first, whichever is a favourite', () => {
+  for (const { name, currency } of Object.values(countries)) {
+    const [everyday, ...others] = currency.filter(isCurrencyCode);
+    for (const query of [name, name.replaceAll(' ', '')]) {
+      expect([query, found(query, others)[0]]).toEqual([query, everyday]);
+    }
+  }
+});
+
+test("every start of a country's name, spaced or not, finds its currencies, everyday first", () => {
+  const missed = Object.entries(countryCurrencies).flatMap(([name, codes]) => {
+    const starts = Array.from(name, (_, index) => name.slice(0, index + 1));
+    const queries = new Set([...starts, ...starts.map((start) => start.replaceAll(' ', ''))]);
+    return [...queries].filter((query) => {
+      const own = found(query).filter((code) => codes.includes(code));
+      // One letter points at no one country: R is Rhodesia's start, but also the rand's.
+      return own.length < codes.length || (query.length > 1 && own[0] !== codes[0]);
+    });
+  });
+  expect(missed).toEqual([]);
 });
 
 test('favourites are pinned until something is typed, and then lead only their equals', () => {

@@ -2,65 +2,92 @@
 import { memoizeWeakly } from '@/services/cache';
 
 import { CURRENCIES, type Currency } from '.';
-import countryNames from './countryNames.json';
+import countryCurrencies from './countryCurrencies.json';
 import { EVERYDAY_NAMES } from './everydayNames';
+import { isJoiningWord, unspacedForms, wordsOf } from './words';
 
-const COUNTRY_NAMES: Record<string, readonly string[]> = countryNames;
-
-// Letters that Unicode does not take apart into a base and an accent.
-const PLAIN_LETTERS: Record<string, string> = { ł: 'l', đ: 'd', ø: 'o', ı: 'i' };
-const JOINING_WORDS = ['and', 'of', 'the'];
-
-type Words = readonly string[];
-
-function wordsOf(text: string): Words {
-  const words: Words =
-    text
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(/[\u0300-\u036f\u00ad\u200b-\u200f\ufeff.'‘’ʻ]/g, '')
-      .replace(/[łđøı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-      .match(/[^\s\u2010-\u2015,&()"“”-]+/g) ?? [];
-  // By itself, "and" may be the start of Andorra.
-  return words.length > 1 ? words.filter((word) => !JOINING_WORDS.includes(word)) : words;
+/** A name or a query, ready to compare. */
+interface Phrase {
+  /** Without the joining words. */
+  readonly words: readonly string[];
+  readonly unspaced: readonly string[];
 }
 
-const namesOf = memoizeWeakly(({ code, name }: Currency) => ({
-  /** What the currency's row shows. */
-  shown: wordsOf(`${code} ${name}`),
-  others: [...(COUNTRY_NAMES[code] ?? []), ...(EVERYDAY_NAMES[code] ?? [])].map(wordsOf),
-}));
+function readName(name: string): Phrase {
+  const words = wordsOf(name);
+  return { words: words.filter((word) => !isJoiningWord(word)), unspaced: unspacedForms(words) };
+}
 
-const isWord = (typed: string, word = ''): boolean => typed === word || typed === `${word}s`;
+function readQuery(text: string): Phrase {
+  const typed = wordsOf(text);
+  // By itself, "and" may be the start of Andorra.
+  const words = typed.every(isJoiningWord) ? typed : typed.filter((word) => !isJoiningWord(word));
+  return { words, unspaced: Array.from(new Set([typed.join(''), words.join('')])) };
+}
 
-const startsOneOf = (typed: string, words: Words): boolean =>
-  words.some((word) => word.startsWith(typed) || isWord(typed, word));
+/** By code, the countries where it is the everyday currency, and those where it is only accepted. */
+const MAIN_COUNTRIES: Record<string, string[]> = {};
+const OTHER_COUNTRIES: Record<string, string[]> = {};
+for (const [country, codes] of Object.entries(countryCurrencies)) {
+  codes.forEach((code, index) => {
+    const countries = index === 0 ? MAIN_COUNTRIES : OTHER_COUNTRIES;
+    (countries[code] ??= []).push(country);
+  });
+}
 
-const spells = (query: Words, name: Words): boolean =>
-  query.length === name.length && query.every((typed, index) => isWord(typed, name[index]));
+const namesOf = memoizeWeakly(({ code, name }: Currency) => {
+  const own = readName(name);
+  const more = [...(MAIN_COUNTRIES[code] ?? []), ...(EVERYDAY_NAMES[code] ?? [])];
+  return {
+    /** The words that the currency's row shows, its code first. */
+    shown: [code.toLowerCase(), ...own.words],
+    main: [own, ...more.map(readName)],
+    other: (OTHER_COUNTRIES[code] ?? []).map(readName),
+  };
+});
+
+const isOneOf = (typed: string, words: readonly string[]): boolean =>
+  words.includes(typed) || (typed.endsWith('s') && words.includes(typed.slice(0, -1)));
+
+const startsOneOf = (typed: string, words: readonly string[]): boolean =>
+  words.some((word) => word.startsWith(typed)) || isOneOf(typed, words);
 
 /** Zero for no match. Each kind of match outweighs all the kinds after it together. */
-function scoreOf(currency: Currency, query: Words): number {
-  const { shown, others } = namesOf(currency);
-  const notShown = query.filter((typed) => !startsOneOf(typed, shown));
+function scoreOf(currency: Currency, { words, unspaced }: Phrase): number {
+  const { shown, main, other } = namesOf(currency);
+  const notShown = words.filter((typed) => !startsOneOf(typed, shown));
+
+  const isWhole = (name: Phrase): boolean => unspaced.some((all) => isOneOf(all, name.unspaced));
+  const isBegun = (name: Phrase): boolean =>
+    unspaced.some((all) => startsOneOf(all, name.unspaced));
+  // One name at a time, or "south island" would be pieced together from several countries.
+  const hasTheRest = (name: Phrase): boolean =>
+    notShown.every((typed) => startsOneOf(typed, name.words) || startsOneOf(typed, name.unspaced));
+
   const kinds = [
-    spells(query, shown.slice(0, 1)),
-    spells(query, shown.slice(1)) || others.some((name) => spells(query, name)),
+    unspaced.some((all) => isOneOf(all, shown.slice(0, 1))),
+    ...mainFirst(isWhole),
     notShown.length === 0,
-    // One country at a time, or "south island" would be pieced together from several.
-    others.some((name) => notShown.every((typed) => startsOneOf(typed, name))),
+    ...mainFirst(isBegun),
+    ...mainFirst(hasTheRest),
     notShown.every((typed) => shown.some((word) => word.includes(typed))),
   ];
   return kinds.reduce((score, isMatch) => 2 * score + Number(isMatch), 0);
+
+  /** Two kinds from one test: it holds for a main name, and it holds for any name. */
+  function mainFirst(test: (name: Phrase) => boolean): boolean[] {
+    const isMain = main.some(test);
+    return [isMain, isMain || other.some(test)];
+  }
 }
 
 /**
- * Those that match every word of the query, whatever its case, accents and plural s. An exact code
- * comes first, then a whole name or country, then the starts of words, then their insides.
- * Among equals, favourites lead.
+ * Those that match the query, whatever its case, accents, spaces and plural s. An exact code comes
+ * first, then a whole name or country, then the starts of words, then their insides. A country's
+ * everyday currency leads its others, and among equals favourites lead.
  */
 function searchCurrencies(text: string, favourites: readonly string[]): Currency[] {
-  const query = wordsOf(text);
+  const query = readQuery(text);
   const lead = ({ code }: Currency): number => Number(favourites.includes(code));
   return CURRENCIES.map((currency, index) => ({ currency, index, score: scoreOf(currency, query) }))
     .filter(({ score }) => score > 0)
