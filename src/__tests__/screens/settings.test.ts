@@ -7,6 +7,7 @@ import { DEFAULT_SETTINGS } from '@/services/settings';
 import { useStore } from '@/store';
 
 import version1 from '../fixtures/stored-version-1.json';
+import version2 from '../fixtures/stored-version-2.json';
 import {
   control,
   launch,
@@ -85,13 +86,29 @@ test('a profile replaces the last one, over the settings that the user chose', a
   });
 });
 
-test('one change after a profile makes all of its values Custom’s', async () => {
+test('a change after a profile keeps the profile’s values in use, but only itself as the user’s', async () => {
+  const own = { ...DEFAULT_SETTINGS, haptics: 'off', fontScale: 1.1, activeProfile: 'custom' };
+  await launch();
+  await press('tab-settings', 'haptics-off');
+  await applyProfile('high_visibility');
+  await press('fontScale-up');
+  await restart();
+  expect(settings()).toMatchObject({ haptics: 'strong', fontScale: 1.1, activeProfile: 'custom' });
+  await applyProfile('focus');
+  expect(settings()).toMatchObject({ haptics: 'off', longPress: 'normal', fontScale: 1.1 });
+  await applyProfile('custom');
+  expect(settings()).toEqual(own);
+});
+
+test('Custom returns to the user’s own settings even while it is ticked, and says so', async () => {
   await launch();
   await applyProfile('focus');
-  await press('haptics-off');
-  await applyProfile('low_sensory');
-  await applyProfile('custom');
-  expect(settings()).toMatchObject({ simplifiedUi: true, haptics: 'off', feedbackMs: 300 });
+  await press('haptics-off', 'open-profiles');
+  expect(control('profile-custom')).toBeChecked();
+  expect(textOf('profile-custom')).toContain('Part of a profile is still in use');
+  await press('profile-custom');
+  expect(settings()).toEqual({ ...DEFAULT_SETTINGS, haptics: 'off', activeProfile: 'custom' });
+  expect(textOf('profile-custom')).not.toContain('still in use');
 });
 
 test('Reset settings asks, then forgets Custom too and keeps everything else', async () => {
@@ -107,15 +124,20 @@ test('Reset settings asks, then forgets Custom too and keeps everything else', a
   expect(settings()).toEqual({ ...DEFAULT_SETTINGS, activeProfile: 'custom' });
 });
 
-test('version 1 settings open whole, with defaults for those added since', async () => {
-  const { data } = version1.settings;
-  store('settings', data);
-  await launch();
-  const added = { soundKind: 'click', repeatGuardMs: 0, twoDecimals: false };
-  expect(settings()).toEqual({ ...data.settings, ...added });
-  await applyProfile('custom');
-  expect(settings()).toEqual({ ...data.customSettings, ...added });
-});
+test.each([
+  [1, version1, { soundKind: 'click', repeatGuardMs: 0, twoDecimals: false }],
+  [2, version2, {}],
+])(
+  'version %i settings open whole, with defaults for those added since',
+  async (_, stored, added) => {
+    const { data } = stored.settings;
+    store('settings', data);
+    await launch();
+    expect(settings()).toEqual({ ...data.settings, ...added });
+    await applyProfile('custom');
+    expect(settings()).toEqual({ ...data.customSettings, ...added });
+  }
+);
 
 test('Ignore repeated taps and Two decimals start off, and are kept', async () => {
   await launch();

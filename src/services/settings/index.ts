@@ -35,8 +35,9 @@ export const LONG_PRESS_MS: Record<LongPressSpeed, number> = {
 };
 
 export interface Preferences {
+  /** Those in use. */
   readonly settings: Settings;
-  /** The user's own: all the settings as they stood after the last single change. */
+  /** The user's own: each setting as they last chose it themselves. No profile changes these. */
   readonly customSettings: Settings;
 }
 
@@ -65,4 +66,9 @@ const PRESETS: Record<Exclude<AccessProfile, 'custom'>, Partial<Settings>> = {
 /** The settings that a profile sets; the others are the user's own. */
 export function valuesOfProfile(profile: AccessProfile, custom: Settings): Partial<Settings> {
   return profile === 'custom' ? custom : PRESETS[profile];
+}
+
+/** The profile laid over the user's own settings, so that nothing of an earlier profile stays. */
+export function settingsOfProfile(activeProfile: AccessProfile, custom: Settings): Settings {
+  return { ...custom, ...valuesOfProfile(activeProfile, custom), activeProfile };
 }

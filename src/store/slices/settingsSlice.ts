@@ -1,6 +1,6 @@
 import type { StateCreator } from 'zustand';
 
-import { DEFAULT_PREFERENCES, valuesOfProfile, type Preferences } from '@/services/settings';
+import { DEFAULT_PREFERENCES, settingsOfProfile, type Preferences } from '@/services/settings';
 import type { AccessProfile, SettingName, Settings } from '@/types/settings';
 
 import type { NoticesSlice } from './noticesSlice';
@@ -18,16 +18,13 @@ export const settingsSlice: StateCreator<SettingsSlice & NoticesSlice, [], [], S
   ...DEFAULT_PREFERENCES,
 
   changeSetting: (name, value) => {
-    if (get().settings[name] === value) return;
-    const settings: Settings = { ...get().settings, [name]: value, activeProfile: 'custom' };
-    set({ settings, customSettings: settings });
+    const { settings, customSettings } = get();
+    if (settings[name] === value) return;
+    const change = { [name]: value, activeProfile: 'custom' } as const;
+    set({ settings: { ...settings, ...change }, customSettings: { ...customSettings, ...change } });
   },
 
-  // Over the user's own settings, so that nothing of the last profile stays behind.
-  applyProfile: (activeProfile) =>
-    set(({ customSettings: own }) => ({
-      settings: { ...own, ...valuesOfProfile(activeProfile, own), activeProfile },
-    })),
+  applyProfile: (profile) => set({ settings: settingsOfProfile(profile, get().customSettings) }),
 
   askToResetSettings: () =>
     get().askToConfirm({
