@@ -2,10 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ButtonFit } from '@/services/layout';
 import { faceOf, paint, radius, space, useLook } from '@/theme';
 
-import { FittedWords } from './FittedWords';
+import { ButtonLabel, type ButtonFit } from './ButtonLabel';
 import { Glyph } from './Glyph';
 import { ScaledText } from './ScaledText';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -31,33 +30,28 @@ export function ActionButton({
   ...props
 }: ActionButtonProps): ReactElement {
   const face = faceOf(useLook().theme, kind);
-  const type = { weight: 'heavy', color: face.ink } as const;
-  const shape = fit
-    ? [fit.size, !fit.isStacked && styles.row]
-    : text
-      ? [styles.row, styles.padded]
-      : null;
+  const shape = fit?.size ?? (text ? styles.row : null);
 
   return (
     <Touchable {...props} label={label} style={[styles.button, shape, paint(face), style]}>
-      {icon && <Glyph icon={icon} color={face.ink} size={fit?.iconSize} isFilled={isIconFilled} />}
-      {text &&
-        (fit ? (
-          <FittedWords {...type} size={fit.fontSize}>
-            {text}
-          </FittedWords>
-        ) : (
-          <ScaledText {...type} style={styles.text}>
-            {text}
-          </ScaledText>
-        ))}
+      {fit && icon && text ? (
+        <ButtonLabel icon={icon} word={text} color={face.ink} fit={fit} />
+      ) : (
+        <>
+          {icon && <Glyph icon={icon} color={face.ink} isFilled={isIconFilled} />}
+          {text && (
+            <ScaledText weight="heavy" color={face.ink} style={styles.text}>
+              {text}
+            </ScaledText>
+          )}
+        </>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.large },
-  row: { flexDirection: 'row', gap: space.small },
-  padded: { padding: space.small },
+  row: { flexDirection: 'row', gap: space.small, padding: space.small },
   text: { flexShrink: 1, textAlign: 'center' },
 });

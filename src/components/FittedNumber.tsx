@@ -1,39 +1,25 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { fitText, LINE_HEIGHT } from '@/services/layout';
-import { localise, type WrittenNumber } from '@/services/numbers';
+import { fitNumber } from '@/services/layout';
+import { localise, withRoundingMark } from '@/services/numbers';
 import { useLook } from '@/theme';
 
 import { NumberRow, type NumberRowProps } from './NumberRow';
 
-interface FittedNumberProps
-  extends WrittenNumber, Pick<NumberRowProps, 'label' | 'testID' | 'markTestID'> {
+interface FittedNumberProps extends Omit<NumberRowProps, 'fit'> {
+  /** Locale-free. Marks before the number, as in ` = 36`, stay with its first digits. */
+  text: string;
   width: number;
   /** The most that it may take. Without it, it grows by as many lines as it needs. */
   height?: number;
   baseSize: number;
 }
 
-/** A locale-free number, or the message in its place, always whole. */
+/** A number, or the message in its place, always whole. */
 export function FittedNumber(props: FittedNumberProps): ReactElement {
-  const { text, width, height = Infinity, baseSize, ...row } = props;
+  const { text, rounded = false, width, height, baseSize, ...row } = props;
   const { numberFormat, fittedScale } = useLook();
-  const fontSize = baseSize * fittedScale;
-  const fit = fitText(localise(text, numberFormat), {
-    width,
-    height,
-    fontSize,
-    groupMark: numberFormat.groupMark,
-    rounded: row.rounded,
-  });
-  // A number that shrinks keeps its height, so that nothing around it moves.
-  const minHeight = Math.min(fontSize * LINE_HEIGHT, height);
-  return (
-    <View style={[styles.box, { minHeight }]}>
-      <NumberRow {...row} fit={fit} />
-    </View>
-  );
+  const shown = localise(withRoundingMark({ text, rounded }), numberFormat);
+  const fit = fitNumber(shown, { width, height, fontSize: baseSize * fittedScale }, numberFormat);
+  return <NumberRow {...row} fit={fit} rounded={rounded} />;
 }
-
-const styles = StyleSheet.create({ box: { justifyContent: 'center' } });

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useScreenFocus } from '@/hooks/useScreenFocus';
+
 import { ScaledText } from './ScaledText';
 
 /** A heading for screen readers, on a screen that gives all its space to keys. */
 export function HiddenTitle({ title }: { title: string }): ReactElement {
   return (
-    <ScaledText role="heading" aria-level={1} style={styles.hidden}>
+    <ScaledText {...useScreenFocus()} role="heading" aria-level={1} style={styles.hidden}>
       {title}
     </ScaledText>
   );

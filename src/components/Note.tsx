@@ -1,21 +1,50 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useLook } from '@/theme';
+import type { Message } from '@/hooks/useMessage';
+import { innerWidth, messageHeight } from '@/services/layout';
+import type { NumberFormat } from '@/services/numbers';
+import { radius, space, typeSize, useLook } from '@/theme';
+import type { Size } from '@/types/geometry';
 
-import { FittedWords } from './FittedWords';
+import { WrappedWords } from './WrappedWords';
 
-interface NoteProps {
-  words: string;
-  fontSize: number;
-  testID: string;
+interface NoteProps extends Message {
+  width: number;
+  height?: number;
+  baseSize?: number;
+  align?: 'left' | 'center' | 'right';
+  testID?: string;
 }
 
-/** A quiet line of help above a number. */
-export const Note = memo(function Note({ words, fontSize, testID }: NoteProps): ReactElement {
+const textWidth = (width: number, isToast?: boolean): number =>
+  isToast ? innerWidth(width, styles.toast) : width;
+
+/** The height that a row needs, to hold the message legibly. */
+export function noteHeight(message: Message | null, row: Size, format: NumberFormat): number {
+  if (!message) return row.height;
+  const width = textWidth(row.width, message.isToast);
+  return Math.max(row.height, messageHeight(message.words, width, format));
+}
+
+/** A line of help, the reason for a refusal, or a toast, which is filled so as to be noticed. */
+export const Note = memo(function Note(props: NoteProps): ReactElement {
+  const { words, isToast, width, height, baseSize = typeSize.body, align, testID } = props;
+  const { theme, fittedScale } = useLook();
   return (
-    // Or TalkBack would skip it inside the display's button.
-    <FittedWords accessible testID={testID} size={fontSize} color={useLook().theme.muted}>
-      {words}
-    </FittedWords>
+    <WrappedWords
+      testID={isToast ? 'toast' : testID}
+      words={words}
+      room={{ width: textWidth(width, isToast), height, fontSize: baseSize * fittedScale }}
+      color={isToast ? theme.background : theme.foreground}
+      style={[
+        { maxWidth: width, textAlign: align },
+        isToast && [styles.toast, { backgroundColor: theme.foreground }],
+      ]}
+    />
   );
+});
+
+const styles = StyleSheet.create({
+  toast: { paddingHorizontal: space.small, borderRadius: radius.small, overflow: 'hidden' },
 });

@@ -1,13 +1,14 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 
-import { LINE_HEIGHT, NUMBER_TRACKING, type TextFit } from '@/services/layout';
+import { LINE_HEIGHT, NUMBER_TRACKING, type NumberFit } from '@/services/layout';
 import { typeface, useLook } from '@/theme';
 
 import { ScaledText, TextSpan } from './ScaledText';
 
-interface NumberTextProps extends TextFit {
+interface NumberTextProps extends NumberFit {
   align?: 'left' | 'right';
+  color?: string;
   style?: StyleProp<TextStyle>;
   testID?: string;
 }
@@ -15,39 +16,47 @@ interface NumberTextProps extends TextFit {
 // A browser breaks between blocks, so there a number that is selected or read gains no character.
 const LINE_BREAK = Platform.OS === 'web' ? '' : '\n';
 
-/** Thin and quiet, so that it cannot be taken for the heavy decimal mark, even at a blur. */
-const GroupMark = memo(function GroupMark(): ReactElement {
-  const { theme, numberFormat } = useLook();
-  return (
-    <TextSpan style={[styles.groupMark, { color: theme.muted }]}>{numberFormat.groupMark}</TextSpan>
-  );
-});
+function typeAt(fontSize: number): TextStyle {
+  return {
+    fontSize,
+    lineHeight: fontSize * LINE_HEIGHT,
+    letterSpacing: fontSize * NUMBER_TRACKING,
+  };
+}
 
-const Line = memo(function Line({ text, isFirst }: { text: string; isFirst: boolean }): ReactNode {
-  const groups = text.split(useLook().numberFormat.groupMark);
-  const parts = groups.flatMap((digits, index) => [index > 0 && <GroupMark key={index} />, digits]);
-  if (isFirst) return parts;
-  return (
-    <TextSpan style={styles.laterLine}>
-      {LINE_BREAK}
-      {parts}
-    </TextSpan>
-  );
+/** Its group marks are thin and quiet, so that none is taken for the decimal mark, even at a blur. */
+const Line = memo(function Line({ text, color }: { text: string; color?: string }): ReactNode {
+  const { theme, numberFormat } = useLook();
+  return text.split(numberFormat.groupMark).flatMap((digits, index) => [
+    index > 0 && (
+      <TextSpan key={index} style={[styles.groupMark, { color: color ?? theme.muted }]}>
+        {numberFormat.groupMark}
+      </TextSpan>
+    ),
+    digits,
+  ]);
 });
 
 /** Heavy, evenly spaced text, broken exactly where it was fitted. */
 export function NumberText(props: NumberTextProps): ReactElement {
-  const { lines, fontSize, align, style, testID } = props;
-  const type = { lineHeight: fontSize * LINE_HEIGHT, letterSpacing: fontSize * NUMBER_TRACKING };
+  const { lines, fontSize, decimalsSize = fontSize, align, color, style, testID } = props;
+  // A break belongs to the line before it, to which Android would otherwise give the next one's height.
+  const [first, ...later] = lines.map((line, index) => (
+    <Line key={index} text={index < lines.length - 1 ? line + LINE_BREAK : line} color={color} />
+  ));
   return (
     <ScaledText
       testID={testID}
       size={fontSize}
       weight="heavy"
-      style={[styles.number, type, { textAlign: align }, style]}
+      color={color}
+      style={[styles.number, typeAt(fontSize), { textAlign: align }, style]}
     >
-      {lines.map((line, index) => (
-        <Line key={index} text={line} isFirst={index === 0} />
+      {first}
+      {later.map((line) => (
+        <TextSpan key={line.key} style={[styles.laterLine, typeAt(decimalsSize)]}>
+          {line}
+        </TextSpan>
       ))}
     </ScaledText>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 // eslint-disable-next-line no-restricted-imports -- the one place that applies the font scale
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
-import { SYSTEM_SCALE_CAP, typeface, typeSize, useLook } from '@/theme';
+import { typeface, typeSize, useLook } from '@/theme';
 
 export interface ScaledTextProps extends TextProps {
   /** A name follows the app's and the system's text size. A number is final: it has been fitted. */
@@ -32,15 +32,14 @@ export function ScaledText({
   children,
   ...props
 }: ScaledTextProps): ReactElement {
-  const { theme, fontScale } = useLook();
-  const isFitted = typeof size === 'number';
-  const fontSize = isFitted ? size : typeSize[size] * fontScale;
+  const { theme, flowingScale } = useLook();
+  const fontSize = typeof size === 'number' ? size : typeSize[size] * flowingScale;
   const spare = spareWidth();
   return (
     <Text
       {...props}
-      allowFontScaling={!isFitted}
-      maxFontSizeMultiplier={SYSTEM_SCALE_CAP.flowing}
+      // From Android 14 the system scales large text less than small, which would flatten our steps.
+      allowFontScaling={false}
       style={[weights[weight], { fontSize, color: color ?? theme.foreground }, style]}
     >
       {spare ? (

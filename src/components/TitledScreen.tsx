@@ -2,12 +2,16 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useToast } from '@/hooks/useMessage';
+import { useScreenFocus } from '@/hooks/useScreenFocus';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { HEADER_PADDING, SMALLEST_TARGET } from '@/services/layout';
-import { space, stroke, useLook } from '@/theme';
+import { innerSize, SMALLEST_TARGET } from '@/services/layout';
+import { space, stroke, typeSize, useLook } from '@/theme';
+import type { Size } from '@/types/geometry';
 
 import { ActionButton } from './ActionButton';
-import { ScaledText } from './ScaledText';
+import { Note } from './Note';
+import { WrappedWords } from './WrappedWords';
 
 interface TitledScreenProps {
   title: string;
@@ -15,13 +19,29 @@ interface TitledScreenProps {
   children?: ReactNode;
 }
 
+/** A toast takes the title's place, which holds no control and no number. */
+function HeaderToast({ room }: { room: Size }): ReactElement | null {
+  const toast = useToast();
+  const { theme } = useLook();
+  if (!toast) return null;
+  return (
+    <View style={[styles.toast, room, { backgroundColor: theme.background }]}>
+      <Note {...toast} {...room} align="center" />
+    </View>
+  );
+}
+
 export function TitledScreen({ title, onBack, children }: TitledScreenProps): ReactElement {
   const { safe, area, hasSideTabs } = useWindowLayout();
-  const { theme } = useLook();
+  const { theme, flowingScale } = useLook();
+  const titleProps = useScreenFocus();
   // Without a way back this is a tab, whose content scrolls up to the tab bar.
   const { x, y, width } = onBack ? safe : area;
   const rule = !onBack &&
     !hasSideTabs && { borderBottomWidth: stroke.thin, borderColor: theme.edge };
+  const inner = innerSize({ width, height: styles.header.height }, styles.header);
+  const room = { ...inner, width: inner.width - (onBack ? BACK_WIDTH : 0) };
+
   return (
     <View style={[styles.screen, rule, { marginTop: y, marginLeft: x, width }]}>
       <View style={styles.header}>
@@ -32,39 +52,45 @@ export function TitledScreen({ title, onBack, children }: TitledScreenProps): Re
             text={null}
             icon={ChevronLeft}
             onPress={onBack}
+            style={styles.back}
           />
         )}
-        <ScaledText
+        <WrappedWords
+          {...titleProps}
           role="heading"
           aria-level={1}
-          size="heading"
           weight="heavy"
-          style={[
-            styles.title,
-            {
-              maxWidth:
-                width - 2 * HEADER_PADDING.paddingHorizontal - (onBack ? SMALLEST_TARGET : 0),
-            },
-          ]}
-        >
-          {title}
-        </ScaledText>
+          words={title}
+          room={{ ...room, fontSize: typeSize.heading * flowingScale }}
+          style={[styles.title, { maxWidth: room.width }]}
+        />
         {onBack && <View style={styles.counterweight} />}
+        <HeaderToast room={room} />
       </View>
       {children}
     </View>
   );
 }
 
+const BACK_WIDTH = SMALLEST_TARGET + space.small;
+
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  // One height at every text size, so that changing the size moves nothing under the finger.
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: SMALLEST_TARGET + 2 * HEADER_PADDING.paddingVertical,
-    ...HEADER_PADDING,
+    height: SMALLEST_TARGET + 2 * space.small,
+    paddingHorizontal: space.medium,
   },
-  title: { flexGrow: 1, flexShrink: 0, paddingHorizontal: space.small, textAlign: 'center' },
+  back: { marginRight: BACK_WIDTH - SMALLEST_TARGET },
+  title: { flexGrow: 1, flexShrink: 0, textAlign: 'center' },
   // Centres the title, and gives way when the title needs the room.
-  counterweight: { width: SMALLEST_TARGET, flexShrink: 1 },
+  counterweight: { width: BACK_WIDTH, flexShrink: 1 },
+  toast: {
+    position: 'absolute',
+    right: space.medium,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -10,12 +10,12 @@ import { FittedWords } from '@/components/FittedWords';
 import { Glyph } from '@/components/Glyph';
 import { Touchable } from '@/components/Touchable';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { labelSize } from '@/services/layout';
+import { clamp, labelSize } from '@/services/layout';
 import { radius, space, typeSize, useLook } from '@/theme';
 import type { TabRoutes } from '@/types/routes';
 
 const TAB_GLYPHS: Record<keyof TabRoutes, LucideIcon> = { Calculator, Converter: Coins, Settings };
-const LARGEST_LABEL = 24;
+const LABEL_SIZE = { least: 14, most: 24 };
 // VoiceOver has no trait for the tab role, and would not say that a tab can be pressed.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
@@ -23,8 +23,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { theme, fittedScale } = useLook();
   const { tabs, hasSideTabs } = useWindowLayout();
   const { x, y, width, height } = tabs;
-  const labelWidth = hasSideTabs ? width - space.tiny : width / state.routes.length - space.small;
-  const wantedSize = Math.min(typeSize.caption * fittedScale, LARGEST_LABEL);
+  const labelWidth = hasSideTabs ? width : width / state.routes.length - space.small;
+  const wantedSize = clamp(typeSize.caption * fittedScale, LABEL_SIZE.least, LABEL_SIZE.most);
   const size = Math.min(...state.routes.map(({ name }) => labelSize(name, labelWidth, wantedSize)));
   // At the side they lie over the screens, which each keep that margin free.
   const place = hasSideTabs

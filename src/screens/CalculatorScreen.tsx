@@ -6,16 +6,11 @@ import { KeypadFrame } from '@/components/keypad/KeypadFrame';
 import { useTabArea } from '@/hooks/useTabArea';
 import { layOutCalculator } from '@/services/layout';
 import { useStore } from '@/store';
-import { useLook } from '@/theme';
 
 export function CalculatorScreen(): ReactElement {
   const area = useTabArea();
-  const { fittedScale } = useLook();
   const hasTools = useStore(({ settings }) => !settings.simplifiedUi);
-  const layout = useMemo(
-    () => layOutCalculator(area, fittedScale, hasTools),
-    [area, fittedScale, hasTools]
-  );
+  const layout = useMemo(() => layOutCalculator(area, hasTools), [area, hasTools]);
   return (
     <KeypadFrame
       title="Calculator"

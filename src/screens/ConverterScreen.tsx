@@ -5,12 +5,10 @@ import { ConverterPanel } from '@/components/converter/ConverterPanel';
 import { KeypadFrame } from '@/components/keypad/KeypadFrame';
 import { useTabArea } from '@/hooks/useTabArea';
 import { layOutConverter } from '@/services/layout';
-import { useLook } from '@/theme';
 
 export function ConverterScreen(): ReactElement {
   const area = useTabArea();
-  const { fittedScale } = useLook();
-  const layout = useMemo(() => layOutConverter(area, fittedScale), [area, fittedScale]);
+  const layout = useMemo(() => layOutConverter(area), [area]);
   return (
     <KeypadFrame
       title="Converter"

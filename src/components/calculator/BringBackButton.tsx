@@ -1,29 +1,64 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ActionButton } from '@/components/ActionButton';
-import { useSumActions } from '@/hooks/useSumActions';
-import { fitButtons, placeBringBack, type CalculatorLayout } from '@/services/layout';
-import { useStore } from '@/store';
-import { selectCanBringBack } from '@/store/slices/calculatorSlice';
+import { Card } from '@/components/Card';
+import { Glyph } from '@/components/Glyph';
+import { WrappedWords } from '@/components/WrappedWords';
+import { innerSize } from '@/services/layout';
+import { inWords, localise } from '@/services/numbers';
+import { GLYPH_SIZE, space, stroke, typeSize, useLook } from '@/theme';
 
-const LABEL = 'Bring back';
+interface BringBackButtonProps {
+  /** What it will give, locale-free: `25 lines, total 102.11`. */
+  offer: string;
+  onPress: () => void;
+  width: number;
+  /** Without it, the button is as high as its words need. */
+  height?: number;
+  baseSize?: number;
+  style?: StyleProp<ViewStyle>;
+}
 
-/** Lies over the empty display, and not inside it: a control within a control is pressed twice. */
-export function BringBackButton({ layout }: { layout: CalculatorLayout }): ReactElement | null {
-  const { bringBack } = useSumActions();
-  const isOffered = useStore(selectCanBringBack);
-  if (!isOffered) return null;
+const TITLE = 'Bring back';
+const LEAST_WIDTH_WITH_ICON = 240;
 
-  const { x, y, ...size } = placeBringBack(layout);
+export function BringBackButton(props: BringBackButtonProps): ReactElement {
+  const { offer, onPress, width, height, baseSize = typeSize.body, style } = props;
+  const { theme, numberFormat, fittedScale } = useLook();
+  const hasIcon = width >= LEAST_WIDTH_WITH_ICON;
+  const inner = innerSize({ width, height: height ?? Infinity }, styles.button);
+  const room = {
+    width: inner.width - (hasIcon ? GLYPH_SIZE + styles.button.gap : 0),
+    height: inner.height,
+    fontSize: baseSize * fittedScale,
+  };
+
   return (
-    <ActionButton
+    <Card
+      flips
       testID="sum-restore"
-      label={LABEL}
-      icon={Undo}
-      fit={fitButtons([LABEL], size, layout.toolTextSize)}
-      onPress={bringBack}
-      style={{ position: 'absolute', left: x, top: y }}
-    />
+      label={`${TITLE} ${inWords(offer, numberFormat)}`}
+      onPress={onPress}
+      style={[styles.button, { width, height }, style]}
+    >
+      {hasIcon && <Glyph icon={Undo} color={theme.foreground} />}
+      <WrappedWords
+        words={`${TITLE}\n${localise(offer, numberFormat)}`}
+        room={room}
+        weight="heavy"
+        style={styles.words}
+      />
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    gap: space.small,
+    paddingHorizontal: space.small,
+    paddingVertical: 0,
+    borderWidth: stroke.thin,
+  },
+  words: { flex: 1 },
+});

@@ -5,14 +5,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
+import { fitButtons } from '@/components/ButtonLabel';
 import { useCalculatorActions } from '@/hooks/useCalculatorActions';
-import { fitButtons, type CalculatorLayout } from '@/services/layout';
+import type { CalculatorLayout } from '@/services/layout';
+import { useLook } from '@/theme';
 
 export function CalculatorTools({ layout }: { layout: CalculatorLayout }): ReactElement {
-  const { gap, hasToolsBeside, tool, toolTextSize } = layout;
+  const { gap, hasToolsBeside, tool, display } = layout;
   const navigation = useNavigation();
   const { copy } = useCalculatorActions();
-  const fit = fitButtons(['History', 'Copy'], tool, toolTextSize);
+  const fit = fitButtons(['History', 'Copy'], tool, display.base.words * useLook().fittedScale);
 
   return (
     <View style={{ gap, flexDirection: hasToolsBeside ? 'column' : 'row' }}>

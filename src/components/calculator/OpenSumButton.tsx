@@ -1,60 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { Glyph } from '@/components/Glyph';
+import { ButtonLabel, fitButtons } from '@/components/ButtonLabel';
 import { Touchable } from '@/components/Touchable';
-import { LIST_CORNER, type FieldInset } from '@/services/layout';
+import type { CalculatorLayout } from '@/services/layout';
 import { faceOf, paint, radius, useLook } from '@/theme';
 
-import { DISPLAY_ID } from './Display';
-
 interface OpenSumButtonProps {
-  inset: FieldInset;
-  style: StyleProp<ViewStyle>;
+  layout: CalculatorLayout;
   children: ReactNode;
 }
 
-const LABEL = 'Check the sum as a list';
-const BADGE_SIDE = LIST_CORNER - 2;
-// VoiceOver cannot reach what is inside a button, so there the icon stands in for the button.
-const IS_ICON_THE_BUTTON = Platform.OS === 'ios';
+const WORD = 'List';
+const LABEL = `${WORD} of the sum's lines`;
+// VoiceOver cannot reach what is inside a button, so there the tag stands in for the button.
+const IS_TAG_THE_BUTTON = Platform.OS === 'ios';
+// Nor can all browsers' screen readers. Without a label, they name it by its tag, number and sum.
+const BUTTON_LABEL = Platform.OS === 'web' ? '' : LABEL;
 
-/** The whole display is the button, and a small key in its corner shows that it is one. */
-export function OpenSumButton({ inset, style, children }: OpenSumButtonProps): ReactElement {
+/** The sum and the number are the button, and a tag in their corner says so. */
+export function OpenSumButton({ layout, children }: OpenSumButtonProps): ReactElement {
+  const { field, display } = layout;
   const navigation = useNavigation();
-  const face = faceOf(useLook().theme, 'plain');
+  const { theme, fittedScale } = useLook();
+  const face = faceOf(theme, 'plain');
+  const fit = fitButtons([WORD], display.listTag, display.base.words * fittedScale);
   const open = (): void => navigation.navigate('Sum');
-  const corner = { top: inset.paddingVertical + 2, left: inset.paddingVertical + 2 };
   const asButton = { accessible: true, role: 'button', 'aria-label': LABEL } as const;
+
+  // It reaches out to the display's outline, at the top and the sides.
+  const side = field.borderWidth + field.paddingHorizontal;
+  const top = field.borderWidth + field.paddingVertical;
+  const reach = {
+    marginHorizontal: -side,
+    paddingHorizontal: side,
+    marginTop: -top,
+    paddingTop: top,
+  };
 
   return (
     <Touchable
       testID="open-sum"
-      label={LABEL}
-      accessible={!IS_ICON_THE_BUTTON}
-      // Nor do all browsers' screen readers look inside one.
-      {...{ 'aria-describedby': DISPLAY_ID }}
+      label={BUTTON_LABEL}
+      accessible={!IS_TAG_THE_BUTTON}
       onPress={open}
-      style={style}
+      style={[styles.button, reach, { borderRadius: field.borderRadius }]}
     >
-      {children}
       <View
-        {...(IS_ICON_THE_BUTTON && { ...asButton, onAccessibilityTap: open })}
-        style={[styles.icon, paint(face), corner]}
+        {...(IS_TAG_THE_BUTTON && { ...asButton, onAccessibilityTap: open })}
+        style={[styles.tag, paint(face), fit.size, { top, left: top }]}
       >
-        <Glyph icon={List} color={face.ink} size={20} />
+        <ButtonLabel icon={List} word={WORD} color={face.ink} fit={fit} />
       </View>
+      {children}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  icon: {
+  button: { flex: 1 },
+  tag: {
     position: 'absolute',
-    width: BADGE_SIDE,
-    height: BADGE_SIDE,
+    zIndex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.small,

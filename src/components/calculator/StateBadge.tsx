@@ -7,23 +7,19 @@ import { faceOf, paint, useLook } from '@/theme';
 
 interface StateBadgeProps {
   symbol: string;
-  /** The side of its room, air included. */
+  /** The side of its corner, air included. */
   size: number;
-  /** The side of the number that it stands on. */
-  side: 'before' | 'after';
-  /** That of the line that it is level with. */
-  lineHeight: number;
 }
 
 // Shares of the size.
-const AIR = 0.15;
-const SYMBOL = 0.8;
-const LIFT = 0.07;
+const AIR = 0.06;
+const SYMBOL = 0.9;
+const LIFT = 0.075;
 const FRAME = 0.09;
 
-/** A small copy of the = key or the pending key. Its frame keeps a − from being read as a sign. */
+/** A small copy of the = key or the pending key. The number's own label says it aloud. */
 export const StateBadge = memo(function StateBadge(props: StateBadgeProps): ReactElement {
-  const { symbol, size, side, lineHeight } = props;
+  const { symbol, size } = props;
   const isAnswer = symbol === '=';
   const face = faceOf(useLook().theme, isAnswer ? 'primary' : 'pending');
   const width = size * (1 - AIR);
@@ -31,17 +27,13 @@ export const StateBadge = memo(function StateBadge(props: StateBadgeProps): Reac
   const shape = {
     width,
     height: width,
+    bottom: size * AIR,
     borderWidth: isAnswer ? 0 : size * FRAME,
     borderRadius: width / (isAnswer ? 2 : 5),
-    marginVertical: Math.max(0, (lineHeight - width) / 2),
   };
-  const place =
-    side === 'before'
-      ? { marginRight: size * AIR }
-      : { marginLeft: size * AIR, alignSelf: 'flex-end' as const };
 
   return (
-    <View style={[styles.badge, paint(face), shape, place]}>
+    <View aria-hidden style={[styles.badge, paint(face), shape]}>
       <FittedWords
         testID="calc-state"
         size={fontSize}
@@ -56,6 +48,6 @@ export const StateBadge = memo(function StateBadge(props: StateBadgeProps): Reac
 });
 
 const styles = StyleSheet.create({
-  badge: { alignItems: 'center', justifyContent: 'center' },
+  badge: { position: 'absolute', left: 0, alignItems: 'center', justifyContent: 'center' },
   symbol: { textAlign: 'center', flexShrink: 0 },
 });

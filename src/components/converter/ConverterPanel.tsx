@@ -5,20 +5,23 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
+import { fitButtons } from '@/components/ButtonLabel';
 import { useConverterActions } from '@/hooks/useConverterActions';
-import { fitButtons, type ConverterLayout } from '@/services/layout';
+import type { ConverterLayout } from '@/services/layout';
+import { useLook } from '@/theme';
 
 import { ConverterSide } from './ConverterSide';
 import { RatesStatus } from './RatesStatus';
 
 export function ConverterPanel({ layout }: { layout: ConverterLayout }): ReactElement {
   const { swap, clear, copy } = useConverterActions();
-  const fit = fitButtons(['Clear', 'Swap', 'Copy'], layout.button, layout.textSize);
+  const wantedSize = layout.base.words * useLook().fittedScale;
+  const fit = fitButtons(['Clear', 'Swap', 'Copy'], layout.button, wantedSize);
 
   return (
     <>
       <ConverterSide side="fromCode" layout={layout} />
-      <View style={[styles.buttons, { gap: layout.gap }]}>
+      <View style={[styles.buttons, { gap: layout.gap, marginVertical: layout.gap }]}>
         <ActionButton
           fit={fit}
           testID="amount-clear"

@@ -6,19 +6,29 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { FittedWords } from '@/components/FittedWords';
 import { Glyph } from '@/components/Glyph';
+import { WrappedWords } from '@/components/WrappedWords';
 import type { CurrencyPair } from '@/services/converter';
 import { currencyOf } from '@/services/currencies';
-import { fitCurrency, type ConverterLayout } from '@/services/layout';
+import {
+  innerSize,
+  labelSize,
+  sizeWithin,
+  widthInEm,
+  type ConverterLayout,
+} from '@/services/layout';
 import { useStore } from '@/store';
-import { space, useLook } from '@/theme';
+import { GLYPH_SIZE, space, stroke, useLook } from '@/theme';
 
 import { describeCurrency } from './CurrencyCard';
-import { Flag } from './Flag';
+import { Flag, FLAG_SIZE } from './Flag';
 
 const SIDES = {
   fromCode: { testID: 'from-currency', prefix: 'From' },
   toCode: { testID: 'to-currency', prefix: 'To' },
 };
+
+/** Capitals have no tails, so their line can be lower than other text's. */
+const CODE = { shareOfWords: 1.2, largestSize: 36, lineHeight: 1.1 };
 
 interface CurrencyButtonProps {
   side: keyof CurrencyPair;
@@ -29,31 +39,46 @@ interface CurrencyButtonProps {
 export function CurrencyButton({ side, layout }: CurrencyButtonProps): ReactElement {
   const { testID, prefix } = SIDES[side];
   const navigation = useNavigation();
-  const { theme } = useLook();
+  const { theme, fittedScale } = useLook();
   const currency = currencyOf(useStore(({ converter }) => converter[side]));
   const hasRate = useStore(({ snapshot }) => currency.code in snapshot.rates);
-  const { codeSize, nameSize } = fitCurrency(currency, layout);
+
+  const shape = layout.hasNames ? styles.named : styles.bare;
+  const { width, height } = innerSize(layout.currency, shape);
+  const fontSize = layout.base.words * fittedScale;
+  const codeHeight = layout.hasNames ? height : height - FLAG_SIZE.height;
+  const largestCode = labelSize(currency.code, width, CODE.largestSize);
+  const codeSize = sizeWithin(
+    fontSize * CODE.shareOfWords,
+    largestCode,
+    codeHeight / CODE.lineHeight
+  );
+  // Beside the code at its largest, so that the name does not shrink as the code grows.
+  const besideName = [FLAG_SIZE.width, widthInEm(currency.code) * largestCode, GLYPH_SIZE];
+  const nameWidth = besideName.reduce((left, part) => left - part - shape.gap, width);
 
   return (
     <Card
       testID={testID}
       label={`${prefix}, ${describeCurrency(currency, hasRate)}`}
       onPress={() => navigation.navigate('CurrencyPicker', { side })}
-      style={[
-        layout.currency,
-        layout.hasNames ? styles.named : styles.bare,
-        !hasRate && styles.withoutRate,
-      ]}
+      style={[layout.currency, shape, !hasRate && styles.withoutRate]}
     >
       <Flag flag={currency.flag} />
-      <FittedWords size={codeSize} weight="heavy">
+      <FittedWords
+        size={codeSize}
+        weight="heavy"
+        style={{ lineHeight: codeSize * CODE.lineHeight }}
+      >
         {currency.code}
       </FittedWords>
       {layout.hasNames && (
         <>
-          <FittedWords size={nameSize} style={styles.name}>
-            {currency.name}
-          </FittedWords>
+          <WrappedWords
+            words={currency.name}
+            room={{ width: nameWidth, height, fontSize }}
+            style={styles.name}
+          />
           <Glyph icon={ChevronRight} color={theme.foreground} />
         </>
       )}
@@ -62,13 +87,19 @@ export function CurrencyButton({ side, layout }: CurrencyButtonProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  named: { gap: space.small, paddingHorizontal: space.small, paddingVertical: 0 },
+  named: {
+    gap: space.small,
+    paddingHorizontal: space.small,
+    paddingVertical: 0,
+    borderWidth: stroke.thin,
+  },
   bare: {
     flexDirection: 'column',
     justifyContent: 'center',
     gap: 0,
     paddingHorizontal: 0,
     paddingVertical: 0,
+    borderWidth: stroke.thin,
   },
   withoutRate: { borderStyle: 'dashed' },
   name: { flex: 1 },

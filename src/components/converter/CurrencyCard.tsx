@@ -6,18 +6,15 @@ import { ScaledText } from '@/components/ScaledText';
 import type { TouchableProps } from '@/components/Touchable';
 import { NO_RATE } from '@/services/converter';
 import type { Currency } from '@/services/currencies';
-import { FLAG_SIZE, SMALLEST_TARGET, widestWordInEm } from '@/services/layout';
+import { innerWidth, widestWordInEm } from '@/services/layout';
 import { useStore } from '@/store';
-import { space, typeSize, useLook } from '@/theme';
+import { space, stroke, typeSize, useLook } from '@/theme';
 
-import { Flag } from './Flag';
-
-const BESIDE_NAME = FLAG_SIZE.width + SMALLEST_TARGET + 4 * space.small;
+import { Flag, FLAG_SIZE } from './Flag';
 
 interface CurrencyCardProps extends Omit<TouchableProps, 'label'> {
   currency: Currency;
-  /** The width of the card's row, of which one button takes a part. */
-  rowWidth: number;
+  width: number;
 }
 
 export function describeCurrency({ code, name }: Currency, hasRate: boolean): string {
@@ -25,7 +22,7 @@ export function describeCurrency({ code, name }: Currency, hasRate: boolean): st
 }
 
 /** A currency in a list, as high as its name needs. */
-export function CurrencyCard({ currency, rowWidth, ...props }: CurrencyCardProps): ReactElement {
+export function CurrencyCard({ currency, width, ...props }: CurrencyCardProps): ReactElement {
   const { code, name, flag } = currency;
   const { theme, flowingScale } = useLook();
   const hasRate = useStore(({ snapshot }) => code in snapshot.rates);
@@ -33,7 +30,7 @@ export function CurrencyCard({ currency, rowWidth, ...props }: CurrencyCardProps
   const wordWidth =
     widestWordInEm(hasRate ? name : `${name} ${NO_RATE}`) * typeSize.caption * flowingScale;
   // Where a word would otherwise break in two, the name goes under the flag.
-  const isStacked = wordWidth > rowWidth - BESIDE_NAME;
+  const isStacked = wordWidth > innerWidth(width, styles.card) - FLAG_SIZE.width - styles.card.gap;
 
   return (
     <Card
@@ -60,7 +57,13 @@ export function CurrencyCard({ currency, rowWidth, ...props }: CurrencyCardProps
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: space.small, paddingHorizontal: space.small, paddingVertical: 2 },
+  card: {
+    flex: 1,
+    gap: space.small,
+    paddingHorizontal: space.small,
+    paddingVertical: 2,
+    borderWidth: stroke.thin,
+  },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingVertical: space.small },
   withoutRate: { borderStyle: 'dashed' },
   words: { flex: 1 },

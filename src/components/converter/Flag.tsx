@@ -5,11 +5,11 @@ import { SvgXml } from 'react-native-svg';
 
 import { Glyph } from '@/components/Glyph';
 import { FLAG_ART } from '@/services/currencies/flagArt';
-import { FLAG_SIZE } from '@/services/layout';
+import { innerSize } from '@/services/layout';
 import { radius, stroke, useLook } from '@/theme';
 
-const WIDTH = FLAG_SIZE.width - 2 * stroke.thin;
-const HEIGHT = FLAG_SIZE.height - 2 * stroke.thin;
+/** With its frame. */
+export const FLAG_SIZE = { width: 61, height: 42 } as const;
 
 export const Flag = memo(function Flag({ flag }: { flag: string }): ReactElement {
   const { theme } = useLook();
@@ -17,7 +17,7 @@ export const Flag = memo(function Flag({ flag }: { flag: string }): ReactElement
   return (
     <View aria-hidden style={[styles.frame, { borderColor: theme.edge }]}>
       {art ? (
-        <SvgXml xml={art} width={WIDTH} height={HEIGHT} />
+        <SvgXml xml={art} {...innerSize(FLAG_SIZE, styles.frame)} />
       ) : (
         <Glyph icon={Globe} color={theme.foreground} />
       )}

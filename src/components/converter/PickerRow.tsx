@@ -26,11 +26,7 @@ interface PickerRowProps {
 function CurrentMark(): ReactElement {
   const { accent, accentText } = useLook().theme;
   return (
-    <View
-      aria-hidden
-
-      style={[styles.mark, styles.apart, { backgroundColor: accent }]}
-    >
+    <View aria-hidden style={[styles.mark, styles.apart, { backgroundColor: accent }]}>
       <Glyph icon={Check} color={accentText} />
       <ScaledText size="caption" weight="heavy" color={accentText}>
         Current
@@ -55,7 +51,7 @@ export const PickerRow = memo(function PickerRow({
           role="radio"
           aria-checked={isCurrent}
           currency={currency}
-          rowWidth={useContentWidth()}
+          width={useContentWidth() - SMALLEST_TARGET - styles.row.gap}
           onPress={() => onChoose(code)}
         />
         <ActionButton

@@ -4,21 +4,10 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Glyph } from '@/components/Glyph';
 import { useContentWidth } from '@/hooks/useContentWidth';
-import { SMALLEST_TARGET, widthInEm } from '@/services/layout';
-import {
-  GLYPH_SIZE,
-  radius,
-  space,
-  stroke,
-  SYSTEM_SCALE_CAP,
-  typeface,
-  typeSize,
-  useLook,
-} from '@/theme';
+import { innerWidth, SMALLEST_TARGET, widthInEm } from '@/services/layout';
+import { GLYPH_SIZE, radius, space, stroke, typeface, typeSize, useLook } from '@/theme';
 
 const HINT = 'Code, name or country';
-const TEXT_INSET = GLYPH_SIZE + space.huge;
-const BESIDE_TEXT = TEXT_INSET + space.small + 2 * stroke.medium;
 
 interface SearchFieldProps {
   query: string;
@@ -26,9 +15,10 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ query, onChange }: SearchFieldProps): ReactElement {
-  const { theme, fontScale, fittedScale } = useLook();
+  const { theme, fittedScale } = useLook();
   const width = useContentWidth();
-  const hintFits = widthInEm(HINT) * typeSize.body * fittedScale <= width - BESIDE_TEXT;
+  const fontSize = typeSize.body * fittedScale;
+  const hintFits = widthInEm(HINT) * fontSize <= innerWidth(width, styles.input);
   return (
     <View style={[styles.field, { width }]}>
       <TextInput
@@ -43,14 +33,14 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance={theme.isLight ? 'light' : 'dark'}
-        maxFontSizeMultiplier={SYSTEM_SCALE_CAP.fitted}
+        allowFontScaling={false}
         cursorColor={theme.foreground}
         style={[
           styles.input,
           {
             color: theme.foreground,
             borderColor: theme.accent,
-            fontSize: typeSize.body * fontScale,
+            fontSize,
           },
         ]}
       />
@@ -65,7 +55,7 @@ const styles = StyleSheet.create({
   field: { alignSelf: 'center', justifyContent: 'center', marginBottom: space.tiny },
   input: {
     minHeight: SMALLEST_TARGET,
-    paddingLeft: TEXT_INSET,
+    paddingLeft: GLYPH_SIZE + space.huge,
     paddingRight: space.small,
     fontFamily: typeface.plain,
     borderRadius: radius.large,

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { HiddenTitle } from '@/components/HiddenTitle';
-import { useTabArea } from '@/hooks/useTabArea';
 import type { KeypadLayout } from '@/services/layout';
 
 interface KeypadFrameProps {
@@ -15,11 +14,17 @@ interface KeypadFrameProps {
 /** A panel above, or beside, keys that never move. Only a window too small for them scrolls. */
 export function KeypadFrame({ title, layout, panel, keypad }: KeypadFrameProps): ReactElement {
   const { gap, isSideBySide, contentHeight } = layout;
-  const { x, y, width, height } = useTabArea();
+  const { x, y, width, height } = layout.area;
   const content = (
-    <View style={[styles.fill, isSideBySide && styles.sideBySide, { gap, padding: gap }]}>
+    <View
+      style={[
+        styles.fill,
+        isSideBySide && styles.sideBySide,
+        { gap, paddingHorizontal: gap, paddingVertical: gap / 2 },
+      ]}
+    >
       <HiddenTitle title={title} />
-      <View style={[styles.fill, { gap }]}>{panel}</View>
+      <View style={styles.fill}>{panel}</View>
       {keypad}
     </View>
   );
@@ -27,7 +32,9 @@ export function KeypadFrame({ title, layout, panel, keypad }: KeypadFrameProps):
   return (
     <View style={{ marginTop: y, marginLeft: x, width, height }}>
       {contentHeight > Math.ceil(height) ? (
-        <ScrollView contentContainerStyle={{ height: contentHeight }}>{content}</ScrollView>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ height: contentHeight }}>
+          {content}
+        </ScrollView>
       ) : (
         content
       )}

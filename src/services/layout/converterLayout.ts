@@ -1,81 +1,69 @@
-import type { Size } from '@/types/geometry';
+import type { Rect, Size } from '@/types/geometry';
 
-import { fieldInsetFor, roomInField, type FieldInset } from './field';
-import { isTablet, isWide, layOutKeypad, SMALLEST_TARGET, type KeypadLayout } from './keypadLayout';
-import { LINE_HEIGHT } from './textWidth';
+import { innerSize } from './innerSize';
+import {
+  clamp,
+  isTablet,
+  isWide,
+  layOutKeypad,
+  SMALLEST_TARGET,
+  type KeypadLayout,
+} from './keypadLayout';
 
 export interface ConverterLayout extends KeypadLayout {
   readonly rowCount: 3 | 4;
   /** A currency has a row with its name, or else only its flag and code, beside its number. */
   readonly hasNames: boolean;
   readonly currency: Size;
-  readonly field: Size;
-  readonly inset: FieldInset;
   readonly number: Size;
-  readonly numberBase: number;
   readonly button: Size;
+  /** Three lines: the rate, and two for its date or a message. */
   readonly status: Size;
-  /** Sizes that words would like, with the text size applied. */
-  readonly textSize: number;
-  readonly captionSize: number;
+  /** Sizes before the text size multiplies them. */
+  readonly base: typeof PHONE;
 }
 
-const UPRIGHT = { rows: 3, columns: 4, share: 0.3, leastPanelHeight: 264 } as const;
+const UPRIGHT = { rows: 3, columns: 4, share: 0.29, leastPanelHeight: 276 } as const;
 const SIDEWAYS = { ...UPRIGHT, rows: 4, columns: 3, share: 0.36 } as const;
 
-/** Base sizes, before the text size. */
-const PHONE = { number: 60, text: 20, caption: 16 };
-const TABLET = { number: 96, text: 26, caption: 20 };
+const PHONE = { number: 60, words: 20, caption: 16 };
+const TABLET = { number: 96, words: 26, caption: 20 };
 
-const LEAST_STATUS_HEIGHT = 58;
-const LARGEST_STATUS_SHARE = 0.19;
-/** Names give way before a number's field is lower than this, at 100% text. */
+const STATUS = { share: 0.19, leastHeight: 74, mostHeight: 144 };
+/** Names give way before a number's field is lower than this. */
 const FIELD_UNDER_A_NAME = 76;
 const LEAST_CODE_WIDTH = 72;
 const CODE_WIDTH_SHARE = 0.22;
 
-/** The converter's screen: both numbers, the rates' state and every control are always in view. */
-export function layOutConverter(area: Size, textScale: number): ConverterLayout {
+/** The converter's screen: both numbers, the rate and every control are always in view. */
+export function layOutConverter(area: Rect): ConverterLayout {
   const shape = isWide(area) ? SIDEWAYS : UPRIGHT;
-  const keypad = layOutKeypad(area, shape, textScale);
+  const keypad = layOutKeypad(area, shape);
   const { gap } = keypad;
   const { width, height } = keypad.panel;
-  const base = isTablet(area) ? TABLET : PHONE;
-  const [textSize, captionSize] = [base.text * textScale, base.caption * textScale];
 
-  // The rate, and two lines for its date.
-  const statusHeight = Math.min(
-    Math.ceil((textSize + 2 * captionSize) * LINE_HEIGHT),
-    Math.max(LEAST_STATUS_HEIGHT, height * LARGEST_STATUS_SHARE)
-  );
-  const sideHeight = (height - statusHeight - SMALLEST_TARGET - 3 * gap) / 2;
+  const statusHeight = clamp(height * STATUS.share, STATUS.leastHeight, STATUS.mostHeight);
+  const sideHeight = (height - statusHeight - SMALLEST_TARGET) / 2 - gap;
   const underName = sideHeight - SMALLEST_TARGET - gap;
-  const hasNames = underName >= FIELD_UNDER_A_NAME * Math.max(1, textScale);
+  const hasNames = underName >= FIELD_UNDER_A_NAME;
 
   const codeWidth = Math.max(LEAST_CODE_WIDTH, Math.floor(width * CODE_WIDTH_SHARE));
-  const [currency, field] = hasNames
-    ? [
-        { width, height: SMALLEST_TARGET },
-        { width, height: underName },
-      ]
-    : [
-        { width: codeWidth, height: sideHeight },
-        { width: width - codeWidth - gap, height: sideHeight },
-      ];
-  const inset = { ...fieldInsetFor(gap), paddingVertical: gap / 2 - 2 };
+  const field = { ...keypad.field, paddingVertical: 0 };
+  const fieldSize = hasNames
+    ? { width, height: underName }
+    : { width: width - codeWidth - gap, height: sideHeight };
 
   return {
     ...keypad,
     rowCount: shape.rows,
     hasNames,
-    currency,
+    currency: hasNames
+      ? { width, height: SMALLEST_TARGET }
+      : { width: codeWidth, height: sideHeight },
+    number: innerSize(fieldSize, field),
     field,
-    inset,
-    number: roomInField(field, inset),
-    numberBase: base.number,
     button: { width: (width - 2 * gap) / 3, height: SMALLEST_TARGET },
     status: { width, height: statusHeight },
-    textSize,
-    captionSize,
+    base: isTablet(area) ? TABLET : PHONE,
   };
 }

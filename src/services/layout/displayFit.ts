@@ -1,113 +1,115 @@
-import { localise, type NumberFormat, type WrittenNumber } from '@/services/numbers';
-import type { Size } from '@/types/geometry';
+import type { NumberFormat } from '@/services/numbers';
+import { FONT_SCALE_RANGE } from '@/services/settings';
+import type { Rect, Size } from '@/types/geometry';
 
-import { SMALLEST_TARGET } from './keypadLayout';
-import { fitLastNumber, fitSum, sizeToKeepLines, SMALLEST_SUM_SIZE, type SumFit } from './sumFit';
-import { fitText, fitWords, heightOf, type TextFit } from './textFit';
+import { clamp, SMALLEST_TARGET } from './keypadLayout';
+import { fitNumber, numberHeight, type NumberFit } from './numberFit';
+import { fitSum, lastLineHeight, type SumFit } from './sumFit';
+import { LINE_HEIGHT } from './textWidth';
+import { LEGIBLE_SIZE } from './wordsFit';
 
-/** The room inside the display, and the sizes that its parts would like. */
-export interface DisplayRoom extends Size {
-  readonly numberSize: number;
-  readonly sumSize: number;
-  readonly noteSize: number;
-  /** The side of the badge that holds = or the pending operator, with the air beside it. */
-  readonly stateSize: number;
-  /** Then the list's icon and the badge each take a line, and leave the text the whole width. */
-  readonly isNarrow: boolean;
+/** Before the text size multiplies them. */
+interface BaseSizes {
+  readonly number: number;
+  readonly sum: number;
+  readonly words: number;
 }
 
-export interface DisplayNote {
-  readonly words: string;
-  /** A refusal hides no number, help takes lines from the sum, and an aside needs spare room. */
-  readonly kind: 'refusal' | 'help' | 'aside';
+/** The inside of the display, from the top down: the list's tag and the sum, the number, the status. */
+export interface DisplayRoom extends Size {
+  readonly base: BaseSizes;
+  readonly listTag: Size;
+  /** What the sum is sure of. It also has whatever the number leaves. */
+  readonly sum: Rect;
+  /** Where the sum would be. */
+  readonly bringBack: Rect;
+  /** The row of the state mark and a short message. */
+  readonly statusHeight: number;
 }
 
 export interface DisplayContent {
-  readonly number: WrittenNumber;
+  /** Localised, with its ≈ mark. */
+  readonly number: string;
   readonly sum: string;
   readonly isError: boolean;
-  readonly note: DisplayNote | null;
-  readonly hasState: boolean;
-  readonly hasListIcon: boolean;
   readonly hasBringBack: boolean;
+  /** More than the room's while a long message shows. */
+  readonly statusHeight: number;
 }
 
 export interface DisplayFit {
-  readonly number: TextFit;
+  readonly number: NumberFit;
   readonly sum: SumFit;
-  readonly note: TextFit | null;
-  /** Where the sum starts: clear of the list's icon. */
-  readonly sumInset: { readonly left: number; readonly top: number };
+  /** Where Bring back and a message leave it no line, the 0 stands beside the button. */
+  readonly numberIndent: number;
 }
 
-/** The corner that the list's icon keeps to itself. No first line is lower than this. */
-export const LIST_CORNER = 32;
-export const BRING_BACK_MARGIN = 4;
+const STATUS_SHARE = 0.16;
+/** Of the height above the status: the sum's own, and the most that its last line may take. */
+const SUM_SHARE = { least: 0.25, most: 0.5 };
+const SMALLEST_SUM_BASE = 24;
+const TAG = { share: 0.17, leastWidth: 46, mostWidth: 96, leastHeight: 26, margin: 4 };
+/** In em of the base size. At 100%, a price such as 1,999.99 is then 60% of it or more. */
+const LEAST_WIDTH_EM = 3.25;
 /** An error is words, which need less size than digits and should not shout. */
-const ERROR_SHARE = { ofSize: 0.75, ofHeight: 0.55 };
-const SMALLEST_NOTE_SIZE = 14;
-/** Under this, the number takes back the room that a wrapped end of the sum would need. */
-const READABLE_NUMBER_SIZE = 24;
+const ERROR_SHARE = 0.75;
 
-/** A note is legible whatever it costs, and larger only out of half the room that is spare. */
-export function fitNote(note: string, width: number, fontSize: number, spare: number): TextFit {
-  const least = fitWords(note, { width, fontSize: Math.min(fontSize, SMALLEST_NOTE_SIZE) });
-  if (spare / 2 <= heightOf(least)) return least;
-  return fitWords(note, { width, height: spare / 2, fontSize });
+export function layOutDisplay({ width, height }: Size, wanted: BaseSizes): DisplayRoom {
+  const statusHeight = Math.round(clamp(Math.min(width, height) * STATUS_SHARE, 26, 64));
+  // In a tall, narrow display the tag takes a line, and leaves the sum the whole width.
+  const isNarrow = width < Math.min(height, 240);
+  const y = isNarrow ? statusHeight : 0;
+  const shared = height - statusHeight - y;
+  const sumHeight = Math.max(TAG.leastHeight, shared * SUM_SHARE.least);
+  const tagWidth = clamp(width * TAG.share, TAG.leastWidth, TAG.mostWidth);
+  const listTag = isNarrow
+    ? { width: 3 * y, height: y }
+    : { width: tagWidth, height: Math.min(sumHeight, tagWidth * 0.6) };
+  const x = isNarrow ? 0 : listTag.width + TAG.margin;
+  const sum = { x, y, width: width - x, height: sumHeight };
+  const bringBack = {
+    ...sum,
+    y: isNarrow ? y + TAG.margin : 0,
+    height: clamp(shared / 3, SMALLEST_TARGET, 104),
+  };
+
+  // A short number can then grow in proportion all the way to the largest text size.
+  const tallest = (shared - sumHeight) / LINE_HEIGHT / FONT_SCALE_RANGE.max;
+  const number = 2 * Math.floor(Math.min(wanted.number, tallest, width / LEAST_WIDTH_EM) / 2);
+  const sumBase = Math.max(SMALLEST_SUM_BASE, Math.round((wanted.sum * number) / wanted.number));
+  const base = { ...wanted, number, sum: sumBase };
+  return { width, height, base, listTag, sum, bringBack, statusHeight };
 }
 
-function sumInsetFor({ isNarrow }: DisplayRoom, content: DisplayContent): DisplayFit['sumInset'] {
-  const corner = content.hasListIcon ? LIST_CORNER : 0;
-  return isNarrow ? { left: 0, top: corner } : { left: corner, top: 0 };
-}
-
-/** Shares out the display: first the whole number, then the end of the sum, then the rest. */
+/** The text size has no part in sharing out the height, so raising it makes neither part smaller. */
 export function fitDisplay(
   room: DisplayRoom,
   content: DisplayContent,
+  textScale: number,
   format: NumberFormat
 ): DisplayFit {
-  const { width, isNarrow, noteSize } = room;
-  const state = content.hasState ? room.stateSize : 0;
-  const sumInset = sumInsetFor(room, content);
-  const height = room.height - sumInset.top - (isNarrow ? state : 0);
-  const sumRoom = { width: width - sumInset.left, fontSize: room.sumSize };
-  let sumSize = room.sumSize;
+  const { base, bringBack } = room;
+  const aboveStatus = room.height - content.statusHeight;
+  const shared = aboveStatus - room.sum.y;
+  const needed = Math.max(room.sum.height, lastLineHeight(content.sum, room.sum.width, format));
+  const sumHeight = Math.min(needed, shared * SUM_SHARE.most);
 
-  const text = localise(content.number.text, format);
-  const fitNumber = (taken: number): TextFit =>
-    fitText(text, {
-      width: width - (isNarrow ? 0 : state),
-      height: Math.min(height - taken, content.isError ? height * ERROR_SHARE.ofHeight : Infinity),
-      fontSize: room.numberSize * (content.isError ? ERROR_SHARE.ofSize : 1),
-      groupMark: format.groupMark,
-      rounded: content.number.rounded,
-    });
-  // The badge beside a small number is the taller of the two.
-  const rowHeight = (fit: TextFit): number => Math.max(heightOf(fit), isNarrow ? 0 : state);
+  const underButton = aboveStatus - bringBack.y - bringBack.height;
+  const isBeside = content.hasBringBack && underButton < LEGIBLE_SIZE * LINE_HEIGHT;
+  const numberIndent = isBeside ? bringBack.width + TAG.margin : 0;
+  const numberRoom = {
+    width: room.width - numberIndent,
+    height: content.hasBringBack && !isBeside ? underButton : shared - sumHeight,
+    fontSize: base.number * textScale * (content.isError ? ERROR_SHARE : 1),
+  };
+  const number = fitNumber(content.number, numberRoom, format);
 
-  const firstLine = content.hasBringBack ? SMALLEST_TARGET + BRING_BACK_MARGIN : LIST_CORNER;
-  const sumEnd = Math.max(
-    firstLine,
-    Math.ceil(heightOf(fitLastNumber(content.sum, sumRoom, format)))
-  );
-  let number = fitNumber(sumEnd);
-
-  const spare = height - sumEnd - rowHeight(number);
-  let note = content.note && fitNote(content.note.words, width, noteSize, spare);
-  if (note && content.note?.kind === 'aside' && heightOf(note) > spare) note = null;
-  const noteHeight = note ? heightOf(note) : 0;
-
-  if (content.note?.kind === 'refusal') {
-    const before = fitSum(content.sum, { ...sumRoom, height: sumEnd + spare }, format);
-    sumSize = sizeToKeepLines(before, sumEnd + Math.max(0, spare - noteHeight));
-  }
-  if (noteHeight > spare) number = fitNumber(sumEnd + noteHeight);
-  if (number.fontSize < READABLE_NUMBER_SIZE) number = fitNumber(firstLine + noteHeight);
-
-  const sumHeight = height - rowHeight(number) - noteHeight;
-  // The sum is never the larger of the two, or it would be taken for the answer.
-  const fontSize = Math.min(sumSize, Math.max(number.fontSize, SMALLEST_SUM_SIZE));
-  const sum = fitSum(content.sum, { ...sumRoom, height: sumHeight, fontSize }, format);
-  return { number, sum, note, sumInset };
+  const sumRoom = {
+    width: room.sum.width,
+    height: sumHeight,
+    spareHeight: numberRoom.height - numberHeight(number),
+    // The sum is never the larger of the two, or it would be taken for the answer.
+    fontSize: Math.min(base.sum * textScale, Math.max(number.fontSize, LEGIBLE_SIZE)),
+  };
+  return { number, sum: fitSum(content.sum, sumRoom, format), numberIndent };
 }

@@ -2,7 +2,8 @@ import { localise, type NumberFormat } from '@/services/numbers';
 import type { Size } from '@/types/geometry';
 
 import { fitSum } from './sumFit';
-import { fitText, type TextFit } from './textFit';
+import { fitNumber } from './numberFit';
+import type { TextFit, TextRoom } from './textFit';
 import { LINE_HEIGHT } from './textWidth';
 
 const SUM_SIZE = 20;
@@ -32,3 +33,16 @@ export function fitHistoryRow(
     }),
   };
 }
+
+export function fitText(text: string, room: TextRoom & { groupMark: string }): TextFit {
+  const { groupMark } = room;
+  const decimalMark = groupMark === ',' ? '.' : ',';
+  return fitNumber(text, room, {
+    groupMark,
+    decimalMark,
+    groupsInPairs: false,
+    groupsFourDigits: true,
+  });
+}
+
+export const wrapNumber = fitText;

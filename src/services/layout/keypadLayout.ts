@@ -1,5 +1,4 @@
-import { FONT_SCALE_RANGE } from '@/services/settings';
-import type { Size } from '@/types/geometry';
+import type { Rect, Size } from '@/types/geometry';
 
 export const SMALLEST_TARGET = 64;
 
@@ -12,26 +11,36 @@ export interface KeypadShape {
   readonly leastPanelHeight: number;
 }
 
-/** A screen of keys and the panel that they write to. Nothing that is typed changes it. */
+/**
+ * A screen of keys and the panel that they write to. Neither typing nor the text size changes it,
+ * so no key ever moves, and larger text never finds itself in a smaller room.
+ */
 export interface KeypadLayout {
+  /** The part of the window that it fills. */
+  readonly area: Rect;
   readonly isSideBySide: boolean;
   readonly gap: number;
   readonly key: Size;
   readonly panel: Size;
+  /** The style of the outlined field that the keys write to. */
+  readonly field: {
+    readonly borderWidth: number;
+    readonly borderRadius: number;
+    readonly paddingHorizontal: number;
+    readonly paddingVertical: number;
+  };
   /** More than the area's height only in a window too small for the keys. */
   readonly contentHeight: number;
 }
 
 const GAP = { tight: 4, usual: 8, tablet: 12 };
-/** The part of their height that upright keys give to the panel at the largest text size. */
-const GIVEN_TO_TEXT = 0.15;
 
 export function isWide({ width, height }: Size): boolean {
   return width >= 480 && width > height * 1.2;
 }
 
 export function isTablet({ width, height }: Size): boolean {
-  return Math.min(width, height) >= 520;
+  return Math.min(width, height) >= 520 && Math.max(width, height) >= 800;
 }
 
 /** The room that a row or a column of the smallest keys needs, with its margins. */
@@ -39,37 +48,44 @@ export function leastKeypadLength(keyCount: number): number {
   return keyCount * (SMALLEST_TARGET + GAP.tight) + GAP.tight;
 }
 
+export function clamp(value: number, least: number, most: number): number {
+  return Math.min(Math.max(value, least), most);
+}
+
 function gapFor(area: Size): number {
   if (isTablet(area)) return GAP.tablet;
   return area.height >= (isWide(area) ? 368 : 680) && area.width >= 360 ? GAP.usual : GAP.tight;
 }
 
-function keptShare(textScale: number): number {
-  const growth = (textScale - 1) / (FONT_SCALE_RANGE.max - 1);
-  return 1 - GIVEN_TO_TEXT * Math.min(Math.max(growth, 0), 1);
-}
-
-export function layOutKeypad(area: Size, shape: KeypadShape, textScale: number): KeypadLayout {
+/** Leaves a gap at each side of the area, and half of one at its top and its foot. */
+export function layOutKeypad(area: Rect, shape: KeypadShape): KeypadLayout {
   const { rows, columns, share, leastPanelHeight } = shape;
   const isSideBySide = isWide(area);
   const gap = gapFor(area);
-  const inner = { width: area.width - 2 * gap, height: area.height - 2 * gap };
+  const inner = { width: area.width - 2 * gap, height: area.height - gap };
+  const shareOut = (room: number, count: number): number => (room + gap) / count - gap;
   const keySide = (room: number, count: number): number =>
-    Math.max(SMALLEST_TARGET, (room + gap) / count - gap);
-  const lengthOf = (side: number, count: number): number => (side + gap) * count - gap;
+    Math.max(SMALLEST_TARGET, shareOut(room, count));
+  const field = {
+    borderWidth: 3,
+    borderRadius: gap + 8,
+    paddingHorizontal: gap,
+    paddingVertical: gap / 2,
+  };
+  const common = { area, isSideBySide, gap, field };
 
   if (isSideBySide) {
     const width = Math.floor(keySide(inner.width * share, columns));
     const key = { width, height: keySide(inner.height, rows) };
-    const height = lengthOf(key.height, rows);
-    const panel = { width: inner.width - lengthOf(width, columns) - gap, height };
-    return { isSideBySide, gap, key, panel, contentHeight: Math.round(height + 2 * gap) };
+    const contentHeight = Math.round((key.height + gap) * rows);
+    const panel = { width: inner.width - (width + gap) * columns, height: contentHeight - gap };
+    return { ...common, key, panel, contentHeight };
   }
 
-  const height = Math.floor(keySide(inner.height * share * keptShare(textScale), rows));
-  const key = { width: keySide(inner.width, columns), height };
-  const belowPanel = lengthOf(height, rows) + gap;
+  const height = Math.floor(keySide(inner.height * share, rows));
+  // In a window too narrow for them, narrower keys are better than a column out of reach.
+  const key = { width: shareOut(inner.width, columns), height };
+  const belowPanel = (height + gap) * rows;
   const panel = { ...inner, height: Math.max(leastPanelHeight, inner.height - belowPanel) };
-  const contentHeight = Math.round(panel.height + belowPanel + 2 * gap);
-  return { isSideBySide, gap, key, panel, contentHeight };
+  return { ...common, key, panel, contentHeight: Math.round(panel.height + belowPanel + gap) };
 }

@@ -1,111 +1,100 @@
 import { localise, type NumberFormat } from '@/services/numbers';
 
-import { heightOf, wrapNumber, type TextFit, type TextRoom } from './textFit';
+import { SHARE_BEFORE_WRAPPING, splitNumber } from './numberFit';
+import {
+  fitOneLine,
+  heightOf,
+  wrap,
+  wrapToFit,
+  type TextFit,
+  type TextRoom,
+  type WrapRules,
+} from './textFit';
 import { LINE_HEIGHT, numberWidthInEm } from './textWidth';
-
-const EARLIER = '…';
-export const SMALLEST_SUM_SIZE = 20;
-const EARLIER_EM = numberWidthInEm(EARLIER);
+import { LEGIBLE_SIZE } from './wordsFit';
 
 export interface SumFit extends TextFit {
   /** The locale-free end of the sum that is in view. */
   readonly shown: string;
 }
 
-/** A number with the operator before it, and its place in the sum. */
-interface Term {
-  readonly start: number;
-  readonly text: string;
-  readonly em: number;
+// Only an operator between two numbers has a space on both sides.
+const BETWEEN_LINES = /(?= [+−] )|(?<=\))(?= [×÷] )/;
+const BETWEEN_FACTORS = /(?= [×÷] )/;
+
+/** The sum shrinks to keep this many numbers of its last line, but no further than this size. */
+const LAST_LINE = { factors: 3, leastSize: 14 };
+
+function rulesFor(format: NumberFormat): WrapRules {
+  return {
+    widthInEm: numberWidthInEm,
+    splits: [
+      (sum) => sum.split(BETWEEN_LINES),
+      (line) => line.split(BETWEEN_FACTORS),
+      (factor) => splitNumber(factor, format),
+    ],
+  };
 }
 
-function termBefore(sum: string, end: number, format: NumberFormat): Term {
-  let start = end - 3;
-  // Only an operator between two numbers has a space on both sides.
-  while (start > 0 && !/^ [+−×÷] /.test(sum.slice(start, start + 3))) {
-    start = sum.lastIndexOf(' ', start - 1);
+function writeEnd(sum: string, end: string, format: NumberFormat): string {
+  return (end.length < sum.length ? '…' : '') + localise(end, format);
+}
+
+/** What may be dropped from the sum's start, one at a time, and how many should stay. */
+function partsOf(sum: string): { parts: string[]; keptCount: number } {
+  const lines = sum.split(BETWEEN_LINES);
+  const factors = lines.pop()?.split(BETWEEN_FACTORS) ?? [];
+  return { parts: [...lines, ...factors], keptCount: Math.min(factors.length, LAST_LINE.factors) };
+}
+
+/** No earlier part could fit, so a long sum costs no more than the end of it that is shown. */
+function firstPartWithin(parts: string[], { width, height, fontSize }: Required<TextRoom>): number {
+  let freeEm = (Math.floor(height / (fontSize * LINE_HEIGHT)) * width) / fontSize;
+  let first = parts.length;
+  while (first > 0 && (freeEm -= numberWidthInEm(parts[first - 1]!)) >= 0) first--;
+  return first;
+}
+
+/** The height that the sum's last line needs to be legible. */
+export function lastLineHeight(sum: string, width: number, format: NumberFormat): number {
+  const { parts, keptCount } = partsOf(sum);
+  const text = writeEnd(sum, parts.slice(-keptCount).join(''), format);
+  return Math.ceil(heightOf(wrapToFit(text, { width, fontSize: LEGIBLE_SIZE }, rulesFor(format))));
+}
+
+interface SumRoom extends TextRoom {
+  /** Height that may hold earlier lines, but does not make the text any larger. */
+  readonly spareHeight?: number;
+}
+
+/**
+ * Fits a locale-free sum. Given a height, its last line sets the size, and as many whole lines as
+ * fit stand before it, after a … if that is not all of them.
+ */
+export function fitSum(sum: string, room: SumRoom, format: NumberFormat): SumFit {
+  const rules = rulesFor(format);
+  function fitEnd(shown: string, wantedSize: number): SumFit {
+    const text = writeEnd(sum, shown, format);
+    const oneLine = fitOneLine(text, { ...room, fontSize: wantedSize }, rules);
+    const legible = Math.min(wantedSize, LEGIBLE_SIZE);
+    const fontSize = Math.round(Math.max(wantedSize * SHARE_BEFORE_WRAPPING, legible));
+    if (oneLine.fontSize >= fontSize) return { ...oneLine, shown };
+    return { ...wrapToFit(text, { ...room, fontSize }, rules), shown };
   }
-  start = Math.max(start, 0);
-  const text = localise(sum.slice(start, end), format);
-  return { start, text, em: numberWidthInEm(text) };
-}
+  if (room.height === undefined) return fitEnd(sum, room.fontSize);
 
-const markEm = ({ start }: Term): number => (start > 0 ? EARLIER_EM : 0);
-const marked = ({ start, text }: Term): string => (start > 0 ? EARLIER : '') + text;
+  const { parts, keptCount } = partsOf(sum);
+  const leastSize = Math.min(Math.round(room.fontSize), LAST_LINE.leastSize);
+  const lastLine = fitEnd(parts.slice(-keptCount).join(''), room.fontSize);
+  const end = lastLine.fontSize < leastSize ? fitEnd(parts.at(-1) ?? '', leastSize) : lastLine;
+  if (end.shown === sum) return end;
 
-/** From the first term on, so that what has been typed stays where it is as more follows. */
-function intoLines(terms: readonly Term[], lineEm: number): string[] {
-  const lines: string[] = [];
-  let usedEm = Infinity;
-  for (const [index, term] of terms.entries()) {
-    const em = term.em + (index === 0 ? markEm(term) : 0);
-    const text = index === 0 ? marked(term) : term.text;
-    const fits = usedEm + em <= lineEm;
-    lines.push(fits ? lines.pop() + text : text);
-    usedEm = fits ? usedEm + em : em;
+  const { fontSize } = end;
+  const whole = { width: room.width, height: room.height + (room.spareHeight ?? 0), fontSize };
+  for (let first = firstPartWithin(parts, whole); ; first++) {
+    const shown = parts.slice(first).join('');
+    if (shown.length <= end.shown.length) return end;
+    const fit = wrap(writeEnd(sum, shown, format), whole, rules);
+    if (fit) return { ...fit, shown };
   }
-  return lines;
-}
-
-/** Works back from the end, so a long sum costs no more than the part of it that is shown. */
-function fitTerms(
-  sum: string,
-  room: Required<TextRoom>,
-  least: number,
-  format: NumberFormat
-): SumFit {
-  const { width, height, fontSize } = room;
-  const lineEm = width / fontSize;
-  const terms: Term[] = [];
-  let shownCount = 0;
-  let linesLeft = Math.floor(height / (fontSize * LINE_HEIGHT));
-  let freeEm = 0;
-
-  for (let end = sum.length; end > 0;) {
-    const term = termBefore(sum, end, format);
-    if (term.em + markEm(term) > lineEm && linesLeft > 0) {
-      const smaller = Math.floor(width / (term.em + markEm(term)));
-      if (smaller >= least) return fitTerms(sum, { ...room, fontSize: smaller }, least, format);
-      break;
-    }
-    if (term.em > freeEm) [linesLeft, freeEm] = [linesLeft - 1, lineEm];
-    if (linesLeft < 0) break;
-    freeEm -= term.em;
-    terms.push(term);
-    if (linesLeft > 0 || markEm(term) <= freeEm) shownCount = terms.length;
-    end = term.start;
-  }
-
-  const shown = terms.slice(0, shownCount).reverse();
-  return { fontSize, lines: intoLines(shown, lineEm), shown: sum.slice(shown[0]?.start) };
-}
-
-/** The last number alone, at the smallest size, wrapped if it is wider than a line. */
-export function fitLastNumber(sum: string, room: TextRoom, format: NumberFormat): SumFit {
-  const term = termBefore(sum, sum.length, format);
-  const fontSize = Math.min(room.fontSize, SMALLEST_SUM_SIZE);
-  const fit = wrapNumber(marked(term), {
-    width: room.width,
-    fontSize,
-    groupMark: format.groupMark,
-  });
-  return { ...fit, shown: sum.slice(term.start) };
-}
-
-/** As many of the sum's last numbers as fit, each whole, after a … if earlier ones do not. */
-export function fitSum(sum: string, room: Required<TextRoom>, format: NumberFormat): SumFit {
-  const least = Math.min(room.fontSize, SMALLEST_SUM_SIZE);
-  const fontSize = Math.max(least, Math.min(room.fontSize, Math.floor(room.height / LINE_HEIGHT)));
-  const fit = fitTerms(sum, { ...room, fontSize }, least, format);
-  if (fit.lines.length > 0 || sum === '') return fit;
-
-  const last = fitLastNumber(sum, room, format);
-  const isWhole = heightOf(last) <= room.height;
-  return isWhole ? last : { fontSize: least, lines: [EARLIER], shown: '' };
-}
-
-/** The size at which all of a sum's lines go into a lower room, as far as it may shrink. */
-export function sizeToKeepLines({ fontSize, lines }: SumFit, height: number): number {
-  const fitting = Math.floor(height / (lines.length * LINE_HEIGHT));
-  return Math.min(fontSize, Math.max(SMALLEST_SUM_SIZE, fitting));
 }

@@ -1,6 +1,6 @@
 import type { Rect, Size } from '@/types/geometry';
 
-import { isWide, leastKeypadLength, SMALLEST_TARGET } from './keypadLayout';
+import { clamp, isWide, leastKeypadLength, SMALLEST_TARGET } from './keypadLayout';
 
 export interface Insets {
   readonly top: number;
@@ -19,9 +19,10 @@ export interface WindowLayout {
 }
 
 const TAB_BAR_HEIGHT = SMALLEST_TARGET;
-const WIDEST_SIDE_TABS = 104;
+/** The narrowest holds the word Calculator at 14. */
+const SIDE_TABS = { leastWidth: 80, mostWidth: 104 };
 /** The widest keypad and a display that still reads well, which side tabs leave if they can. */
-const WIDTH_BESIDE_TABS = 548;
+const WIDTH_BESIDE_TABS = 560;
 
 /** A sideways window too short for five rows of keys above the tabs has them at its side. */
 export function layOutWindow(frame: Size, { top, right, bottom, left }: Insets): WindowLayout {
@@ -29,13 +30,11 @@ export function layOutWindow(frame: Size, { top, right, bottom, left }: Insets):
   const height = frame.height - top - bottom;
   const safe = { x: left, y: top, width, height };
   const heightAbove = height - TAB_BAR_HEIGHT;
-  const hasSideTabs = isWide(safe) && heightAbove < leastKeypadLength(5);
+  const side = clamp(width - WIDTH_BESIDE_TABS, SIDE_TABS.leastWidth, SIDE_TABS.mostWidth);
+  const beside = { ...safe, x: left + side, width: width - side };
+  const hasSideTabs = isWide(beside) && heightAbove < leastKeypadLength(5);
+  if (hasSideTabs) return { safe, hasSideTabs, area: beside, tabs: { ...safe, width: side } };
 
-  if (hasSideTabs) {
-    const side = Math.min(Math.max(width - WIDTH_BESIDE_TABS, SMALLEST_TARGET), WIDEST_SIDE_TABS);
-    const area = { ...safe, x: left + side, width: width - side };
-    return { safe, hasSideTabs, area, tabs: { ...safe, width: side } };
-  }
   const tabs = { ...safe, y: top + heightAbove, height: TAB_BAR_HEIGHT };
   return { safe, hasSideTabs, area: { ...safe, height: heightAbove }, tabs };
 }
