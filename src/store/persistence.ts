@@ -1,43 +1,34 @@
-import { shallow } from 'zustand/shallow';
-
 import { logFailure } from '@/services/log';
 import {
-  itemKeeper,
+  calculationMerges,
+  converterMerges,
+  createSaver,
+  itemAdapter,
   onChangeElsewhere,
   onLeaving,
+  ratesMerges,
+  settingsMerges,
   storedCalculation,
   storedConverter,
   storedRates,
   storedSettings,
-  type Keeper,
+  type ItemMerges,
+  type Saver,
   type StoredItem,
 } from '@/services/storage';
 
 import { useStore, type StoreState } from '.';
 import { selectStoredCalculator } from './slices/calculatorSlice';
 
-const SAVE_FAILED = "Couldn't save. New changes may be lost when the app closes.";
+const SAVE_FAILED = "Couldn't save your changes";
 
-function keeperOf<Value extends Partial<StoreState>>(
+function saverOf<Value extends Partial<StoreState>>(
   item: StoredItem<Value>,
-  select: (state: StoreState) => Value,
-  keepingOwn?: (own: Value, stored: Value) => Value
-): Keeper {
-  const current = (): Value => select(useStore.getState());
-  return itemKeeper(item, { current, isSame: shallow, show: useStore.setState, keepingOwn });
-}
-
-function itemKeepers(): Keeper[] {
-  return [
-    keeperOf(storedSettings, ({ settings, customSettings }) => ({ settings, customSettings })),
-    keeperOf(storedCalculation, selectStoredCalculator, (own) => own),
-    keeperOf(
-      storedConverter,
-      ({ converter }) => ({ converter }),
-      (own, stored) => ({ converter: { ...stored.converter, amount: own.converter.amount } })
-    ),
-    keeperOf(storedRates, ({ snapshot }) => ({ snapshot })),
-  ];
+  merges: ItemMerges<Value>,
+  select: (state: StoreState) => Value
+): Saver {
+  const getState = (): Value => select(useStore.getState());
+  return createSaver(itemAdapter<Value>(item, { getState, setState: useStore.setState }, merges));
 }
 
 /** However often it is called in one turn, runs `task` once in the next. */
@@ -55,8 +46,17 @@ function nextTurn(task: () => void): () => void {
 
 /** Reads every key into the store, then keeps the two in step. Resolves to a way to stop. */
 export async function restoreAndKeepSaved(): Promise<() => void> {
-  const { historyKeeper } = useStore.getState();
-  const keepers = [...itemKeepers(), historyKeeper];
+  const { historySaver } = useStore.getState();
+  const savers = [
+    saverOf(storedSettings, settingsMerges, ({ settings, customSettings }) => ({
+      settings,
+      customSettings,
+    })),
+    saverOf(storedCalculation, calculationMerges, selectStoredCalculator),
+    saverOf(storedConverter, converterMerges, ({ converter }) => ({ converter })),
+    saverOf(storedRates, ratesMerges, ({ snapshot }) => ({ snapshot })),
+    historySaver,
+  ];
 
   let hasWarned = false;
   function warnOnce(failure: unknown): void {
@@ -65,27 +65,34 @@ export async function restoreAndKeepSaved(): Promise<() => void> {
     hasWarned = true;
   }
 
-  function save(retriesFailures: boolean): void {
-    for (const keeper of keepers) keeper.save(retriesFailures).catch(warnOnce);
-  }
+  const saveAll = (): void => savers.forEach(({ save }) => save().catch(warnOnce));
+  const retryAll = (): void => savers.forEach(({ retry }) => retry().catch(warnOnce));
 
   // Clearing the history in another tab is 500 changes, which need only one reading.
-  const loadHistorySoon = nextTurn(() => void historyKeeper.load());
-  const stopFollowing = onChangeElsewhere((key) => {
-    for (const keeper of keepers.filter(({ holds }) => key === null || holds(key))) {
-      if (keeper === historyKeeper) loadHistorySoon();
-      else void keeper.load();
+  const loadHistorySoon = nextTurn(() => void historySaver.load());
+  const stopFollowingTabs = onChangeElsewhere((key) => {
+    for (const saver of savers.filter(({ usesKey }) => key === null || usesKey(key))) {
+      if (saver === historySaver) loadHistorySoon();
+      else void saver.load();
     }
   });
-  await Promise.all(keepers.map(({ load }) => load()));
+  await Promise.all(savers.map(({ load }) => load()));
 
-  // The display and the key's feedback come first.
-  const saveSoon = nextTurn(() => save(false));
-  const stops = [stopFollowing, useStore.subscribe(saveSoon), onLeaving(() => save(true))];
-  saveSoon(); // A version 1 history is split without waiting for a change.
+  // In the next turn, so that the display and the key's feedback come first.
+  const saveSoon = nextTurn(saveAll);
+  const retrySoon = nextTurn(retryAll);
+  const stops = [
+    stopFollowingTabs,
+    // A new screen may be about to show what could not be read.
+    useStore.subscribe(({ screen }, before) =>
+      screen === before.screen ? saveSoon() : retrySoon()
+    ),
+    onLeaving(retryAll),
+  ];
+  retrySoon(); // For a read that has just failed, and to split a version 1 history.
 
   return () => {
     for (const stop of stops) stop();
-    save(true);
+    retryAll();
   };
 }

@@ -7,6 +7,8 @@ function freshDevice() {
     writes: [],
     unreadable: new Set(),
     isDiskFull: false,
+    /** The most that `sizeOf(stored)` may reach. */
+    capacity: null,
     isConnected: true,
     connectionListeners: new Set(),
     appStateListeners: new Set(),
@@ -23,3 +25,5 @@ function freshDevice() {
 export const device = freshDevice();
 
 export const resetDevice = () => Object.assign(device, freshDevice());
+
+export const sizeOf = (stored) => [...stored].flat().join('').length;

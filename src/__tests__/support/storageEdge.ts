@@ -1,4 +1,4 @@
-import { device as mockDevice } from './device';
+import { device as mockDevice, sizeOf as mockSizeOf } from './device';
 
 jest.mock('@react-native-async-storage/async-storage', () => {
   const ANDROID_LARGEST_READ = 2 * 1024 * 1024;
@@ -17,6 +17,10 @@ jest.mock('@react-native-async-storage/async-storage', () => {
       return value;
     },
     async setItem(key, value) {
+      const { capacity, stored } = mockDevice;
+      if (capacity && mockSizeOf(new Map(stored).set(key, value)) > capacity) {
+        throw new Error('Out of space');
+      }
       record(key);
       mockDevice.stored.set(key, value);
       mockDevice.unreadable.delete(key);

@@ -4,11 +4,12 @@ import type { HistoryEntry } from '@/services/history';
 import type { HistoryPage } from './storedHistory';
 
 export type Pages = Map<string, HistoryPage>;
+/** What to write under each key. No entries means that the key goes. */
 export type PageChanges = Map<string, readonly HistoryEntry[]>;
 
 /** Version 1 kept every entry here. It is read as one more page, until it has been split. */
 export const UNSPLIT_KEY = 'history';
-/** Pages split from it rank below it, and those of new sums above. */
+/** A higher rank is newer. Pages split from the old key rank below it, and new sums' above. */
 const UNSPLIT_RANK = 1000;
 const PAGE_KEY = /^history\/(\d+)\//;
 
@@ -67,4 +68,14 @@ export function splitting(pages: Pages, pageSize: number): PageChanges {
     changes.set(keyOf(entries.length - end, page[0]!), page);
   }
   return entries.length > 0 ? changes.set(UNSPLIT_KEY, []) : changes;
+}
+
+/** Removes the pages that an unfinished split has left: those that only repeat the old key. */
+export function undoingSplit(unsplit: readonly HistoryEntry[], pages: Pages): PageChanges {
+  const ids = new Set(unsplit.map(({ id }) => id));
+  const changes: PageChanges = new Map();
+  pages.forEach((page, key) => {
+    if (key !== UNSPLIT_KEY && page?.every(({ id }) => ids.has(id))) changes.set(key, []);
+  });
+  return changes;
 }

@@ -1,7 +1,8 @@
-export { historyKeeper, type HistoryKeeper, type HistoryView } from './historyKeeper';
-export { itemKeeper } from './itemKeeper';
-export type { Keeper } from './keeper';
+export { historyAdapter, type HistoryView } from './historyAdapter';
+export { itemAdapter, type ItemMerges } from './itemAdapter';
+export { calculationMerges, converterMerges, ratesMerges, settingsMerges } from './merges';
 export { onChangeElsewhere, onLeaving } from './platform';
+export { createSaver, type Saver } from './saver';
 export { storedCalculation } from './storedCalculation';
 export { storedConverter } from './storedConverter';
 export type { StoredItem } from './storedItem';

@@ -14,7 +14,7 @@ export interface StoredItem<Value> {
 
 export interface Reading<Value> {
   readonly value: Value;
-  /** A `locked` key could not be read, or is of a newer version. It may still be whole. */
+  /** A `locked` key could not be read, or is of a newer version. Nothing may write over it. */
   readonly condition: 'absent' | 'read' | 'damaged' | 'locked';
 }
 

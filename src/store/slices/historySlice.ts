@@ -1,12 +1,12 @@
 import type { StateCreator } from 'zustand';
 
 import { logFailure } from '@/services/log';
-import { historyKeeper, type HistoryKeeper, type HistoryView } from '@/services/storage';
+import { createSaver, historyAdapter, type HistoryView, type Saver } from '@/services/storage';
 
 import type { NoticesSlice } from './noticesSlice';
 
 export interface HistorySlice extends HistoryView {
-  historyKeeper: HistoryKeeper;
+  historySaver: Saver;
   /** `shown` is the entry as its row has it. */
   askToDeleteEntry: (id: string, shown: string) => void;
   askToClearHistory: () => void;
@@ -16,11 +16,16 @@ export const historySlice: StateCreator<HistorySlice & NoticesSlice, [], [], His
   set,
   get
 ) => {
-  const keeper = historyKeeper({ entries: () => get().history, show: set });
+  const adapter = historyAdapter({ getEntries: () => get().history, setState: set });
+  const historySaver = createSaver(adapter);
 
-  async function tellOutcome(removal: Promise<void>, done: string, failed: string): Promise<void> {
+  async function removeAndTell(
+    removal: () => Promise<void>,
+    done: string,
+    failed: string
+  ): Promise<void> {
     try {
-      await removal;
+      await historySaver.enqueue(removal);
       get().showToast(done);
     } catch (failure) {
       logFailure(failure);
@@ -31,7 +36,7 @@ export const historySlice: StateCreator<HistorySlice & NoticesSlice, [], [], His
   return {
     history: [],
     hasUnreadableHistory: false,
-    historyKeeper: keeper,
+    historySaver,
 
     askToDeleteEntry: (id, shown) =>
       get().askToConfirm({
@@ -39,7 +44,7 @@ export const historySlice: StateCreator<HistorySlice & NoticesSlice, [], [], His
         detail: shown,
         confirmLabel: 'Delete',
         onConfirm: () =>
-          void tellOutcome(keeper.erase(id), 'Deleted', "Couldn't delete. Try again."),
+          void removeAndTell(() => adapter.erase(id), 'Deleted', "Couldn't delete. Try again."),
       }),
 
     askToClearHistory: () =>
@@ -48,7 +53,11 @@ export const historySlice: StateCreator<HistorySlice & NoticesSlice, [], [], His
         detail: 'This cannot be undone.',
         confirmLabel: 'Clear',
         onConfirm: () =>
-          void tellOutcome(keeper.clear(), 'History cleared', "Couldn't clear history. Try again."),
+          void removeAndTell(
+            adapter.clear,
+            'History cleared',
+            "Couldn't clear history. Try again."
+          ),
       }),
   };
 };

@@ -9,13 +9,14 @@ import {
   isHistoryKey,
   keepingOnly,
   splitting,
+  undoingSplit,
   UNSPLIT_KEY,
   unsavedIn,
   type PageChanges,
   type Pages,
 } from './historyPages';
-import type { Keeper } from './keeper';
 import { HISTORY_PAGE_SIZE } from './platform';
+import type { StorageAdapter } from './saver';
 import { storedHistoryPage } from './storedHistory';
 import { readItem, writeItem } from './storedItem';
 
@@ -25,14 +26,13 @@ export interface HistoryView {
   readonly hasUnreadableHistory: boolean;
 }
 
-/** Whoever shows the history, and adds to it. */
-export interface HistoryHolder {
-  readonly entries: () => readonly HistoryEntry[];
-  readonly show: (view: HistoryView) => void;
+interface HistoryState {
+  readonly getEntries: () => readonly HistoryEntry[];
+  readonly setState: (view: HistoryView) => void;
 }
 
-/** Erasing and clearing reject if a write fails, and the holder then shows what is still stored. */
-export interface HistoryKeeper extends Keeper {
+/** `erase` and `clear` reject if a write fails, and the state then has what is still stored. */
+interface HistoryAdapter extends StorageAdapter {
   readonly erase: (id: string) => Promise<void>;
   readonly clear: () => Promise<void>;
 }
@@ -42,35 +42,29 @@ async function storedKeys(): Promise<string[]> {
 }
 
 // One by one and not with `multiGet`, where a single bad value fails them all.
-async function readPages(): Promise<Pages> {
+async function readPages(): Promise<{ pages: Pages; isComplete: boolean }> {
   const pages: Pages = new Map();
+  let isComplete = true;
   async function readPage(key: string): Promise<void> {
     const { value, condition } = await readItem(storedHistoryPage(key));
     if (condition !== 'absent') pages.set(key, value);
+    if (condition === 'locked') isComplete = false;
   }
   try {
     await Promise.all((await storedKeys()).map(readPage));
+    return { pages, isComplete };
   } catch (failure) {
     logFailure(failure);
-    pages.set(UNSPLIT_KEY, null);
+    return { pages: pages.set(UNSPLIT_KEY, null), isComplete: false };
   }
-  return pages;
 }
 
-/** The history as stored: in small pages, so that a sum writes little and no value grows large. */
-export function historyKeeper(holder: HistoryHolder): HistoryKeeper {
+/** Stores the history in small pages, so that a sum writes little and no value grows large. */
+export function historyAdapter({ getEntries, setState }: HistoryState): HistoryAdapter {
   /** What the keys hold, as last read or written. */
   let pages: Pages = new Map();
-  let lastTried: readonly HistoryEntry[] | undefined;
-  let lastTask: Promise<unknown> = Promise.resolve();
 
-  function inTurn(task: () => Promise<void>): Promise<void> {
-    const run = lastTask.then(task);
-    lastTask = run.catch(() => undefined);
-    return run;
-  }
-
-  async function write(changes: PageChanges): Promise<void> {
+  async function apply(changes: PageChanges): Promise<void> {
     for (const [key, entries] of changes) {
       // The old key stays, so that a version 1 app finds a newer version and writes nothing.
       if (entries.length > 0 || key === UNSPLIT_KEY) {
@@ -83,44 +77,56 @@ export function historyKeeper(holder: HistoryHolder): HistoryKeeper {
     }
   }
 
-  function show(unsaved: readonly HistoryEntry[]): void {
-    holder.show({
+  function showWith(unsaved: readonly HistoryEntry[]): void {
+    setState({
       history: [...unsaved, ...entriesOf(pages)].slice(0, MAX_HISTORY_ENTRIES),
       hasUnreadableHistory: Array.from(pages.values()).includes(null),
     });
   }
 
-  async function load(): Promise<void> {
+  async function read(): Promise<boolean> {
     const stored = await readPages();
     // An entry that was saved and is now gone was deleted in another tab.
-    const unsaved = unsavedIn(unsavedIn(holder.entries(), pages), stored);
-    pages = stored;
-    show(unsaved);
+    const unsaved = unsavedIn(unsavedIn(getEntries(), pages), stored.pages);
+    pages = stored.pages;
+    showWith(unsaved);
+    return stored.isComplete;
   }
 
-  async function save(retriesFailure: boolean): Promise<void> {
-    const history = holder.entries();
-    if (history === lastTried && !retriesFailure) return;
-    lastTried = history;
-
-    for (const entry of unsavedIn(history, pages).reverse()) {
-      await write(adding(entry, pages, HISTORY_PAGE_SIZE));
+  /** Where the pages don't fit, they give their space back and the old key stays in use. */
+  async function splitOldKey(): Promise<void> {
+    try {
+      await apply(splitting(pages, HISTORY_PAGE_SIZE));
+    } catch (failure) {
+      logFailure(failure);
+      // Read again: if another tab has emptied the old key, the pages are the only copy.
+      const { value: unsplit } = await readItem(storedHistoryPage(UNSPLIT_KEY));
+      await apply(undoingSplit(unsplit ?? [], pages));
     }
-    await write(splitting(pages, HISTORY_PAGE_SIZE));
+  }
+
+  async function write(isRetry: boolean): Promise<void> {
+    // Not at every change: two tabs short of space would each set off the other's next attempt.
+    if (isRetry) await splitOldKey();
+
+    const history = getEntries();
+    for (const entry of unsavedIn(history, pages).reverse()) {
+      await apply(adding(entry, pages, HISTORY_PAGE_SIZE));
+    }
     if (history.length < MAX_HISTORY_ENTRIES) return;
     const kept = new Set(history.map(({ id }) => id));
-    await write(keepingOnly(({ id }) => kept.has(id), pages));
+    await apply(keepingOnly(({ id }) => kept.has(id), pages));
   }
 
   /** An entry leaves the list only once it has left the storage, so it cannot come back. */
   async function remove(ids: ReadonlySet<string>, changes: PageChanges): Promise<void> {
     const before = new Map(pages);
-    const unsaved = (): HistoryEntry[] => unsavedIn(holder.entries(), before);
+    const unsaved = (): HistoryEntry[] => unsavedIn(getEntries(), before);
     try {
-      await write(changes);
-      show(unsaved().filter(({ id }) => !ids.has(id)));
+      await apply(changes);
+      showWith(unsaved().filter(({ id }) => !ids.has(id)));
     } catch (failure) {
-      show(unsaved());
+      showWith(unsaved());
       throw failure;
     }
   }
@@ -133,17 +139,12 @@ export function historyKeeper(holder: HistoryHolder): HistoryKeeper {
   }
 
   async function clear(): Promise<void> {
-    const ids = new Set(holder.entries().map(({ id }) => id));
+    const ids = new Set(getEntries().map(({ id }) => id));
     const keys = new Set([...pages.keys(), ...(await storedKeys())]);
     if (pages.get(UNSPLIT_KEY)?.length === 0) keys.delete(UNSPLIT_KEY);
     await remove(ids, new Map(Array.from(keys, (key) => [key, []])));
   }
 
-  return {
-    holds: isHistoryKey,
-    load: () => inTurn(load),
-    save: (retriesFailure) => inTurn(() => save(retriesFailure)),
-    erase: (id) => inTurn(() => erase(id)),
-    clear: () => inTurn(clear),
-  };
+  const getState = (): object => ({ history: getEntries() });
+  return { usesKey: isHistoryKey, getState, read, write, erase, clear };
 }
