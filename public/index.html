@@ -20,9 +20,15 @@
         height: 100%;
         overflow: hidden;
       }
-      :focus-visible {
-        outline: 3px solid var(--focus-ring) !important;
+      :focus-visible:not([tabindex='-1']) {
+        outline-style: solid;
+        outline-width: 3px !important;
+        outline-color: var(--focus-ring) !important;
         outline-offset: 1px !important;
+      }
+      /* A title takes the focus only so that a screen reader says it. */
+      [tabindex='-1'] {
+        outline: none;
       }
     </style>
   </head>
