@@ -118,7 +118,3 @@ export function selectRatesDate({ snapshot, converter }: RatesSlice & ConverterS
 export function selectRatesWarning(state: RatesSlice & ConverterSlice): string | null {
   return dateWarning(selectRatesDate(state), Date.now());
 }
-
-export function selectAreRatesOld(state: RatesSlice & ConverterSlice): boolean {
-  return selectRatesWarning(state) !== null;
-}
