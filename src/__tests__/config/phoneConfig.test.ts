@@ -50,6 +50,12 @@ test('Android makes no cloud backup', () => {
   expect(application.$['android:allowBackup']).toBe('false');
 });
 
+test("Android keeps its Activity, and so its speech engine, when the system's text size changes", () => {
+  expect(application.activity[0].$['android:configChanges'].split('|')).toEqual(
+    expect.arrayContaining(['fontScale', 'locale', 'orientation', 'uiMode'])
+  );
+});
+
 test('phones and tablets can be turned either way', () => {
   expect(application.activity[0].$['android:screenOrientation']).toBe('unspecified');
   expect(infoPlist.UISupportedInterfaceOrientations).toEqual(

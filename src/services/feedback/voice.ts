@@ -1,4 +1,5 @@
-import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
+import { reloadAppAsync } from 'expo';
+import { getAvailableVoicesAsync, speak, stop, type Voice } from 'expo-speech';
 
 import { logFailure } from '@/services/log';
 import type { NumberFormat } from '@/services/numbers';
@@ -12,6 +13,22 @@ const LISTING_MS = 1500;
 type Speak = (words: string, interrupts: boolean) => void;
 
 let speakWithVoice: Speak | null = null;
+let hasListedVoices = false;
+
+/**
+ * On Android, expo-speech shuts its engine down with the Activity and never starts another. The
+ * sign of that is a listing that fails where one has worked, and only a reload makes a new engine.
+ */
+async function listVoices(): Promise<Voice[]> {
+  try {
+    const voices = await getAvailableVoicesAsync();
+    hasListedVoices = true;
+    return voices;
+  } catch (failure) {
+    if (hasListedVoices) await reloadAppAsync('The speech engine has shut down');
+    throw failure;
+  }
+}
 
 // An English voice would read 1.234 as a little over one.
 function withEnglishMarks(words: string, { decimalMark, groupMark }: NumberFormat): string {
@@ -37,7 +54,7 @@ export function loadVoice(
   };
   speakWithVoice = say;
 
-  Promise.all([getAvailableVoicesAsync(), mixWithOtherAudio()])
+  Promise.all([listVoices(), mixWithOtherAudio()])
     .then(([voices]) => {
       if (speakWithVoice !== say) return;
       clearTimeout(timer);
