@@ -1,6 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useCallback } from 'react';
 
+import { copyText } from '@/services/clipboard';
 import { logFailure } from '@/services/log';
 import { forClipboard } from '@/services/numbers';
 import { useStore } from '@/store';
@@ -13,10 +13,13 @@ export function useCopy(): (decimalText: string | null) => Promise<void> {
     async (decimalText) => {
       const { showToast } = useStore.getState();
       if (decimalText === null) return showToast('No number to copy');
-      const isCopied = await setStringAsync(forClipboard(decimalText, numberFormat)).catch(
-        logFailure
-      );
-      showToast(isCopied ? 'Copied' : "Couldn't copy");
+      try {
+        await copyText(forClipboard(decimalText, numberFormat));
+        showToast('Copied');
+      } catch (failure) {
+        logFailure(failure);
+        showToast("Couldn't copy");
+      }
     },
     [numberFormat]
   );
