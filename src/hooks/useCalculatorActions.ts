@@ -1,81 +1,87 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { announcements } from '@/services/announcements';
-import { NO_NUMBER, type CalculatorKey } from '@/services/calculator';
+import { announcements, type Wording } from '@/services/announcements';
+import {
+  copyTextOf,
+  isEmptySum,
+  lastTerm,
+  numberToConvert,
+  pressKey,
+  type CalculatorKey,
+} from '@/services/calculator';
 import { announce } from '@/services/feedback';
-import type { NumberFormat } from '@/services/numbers';
-import { selectCalcState, useStore } from '@/store';
+import type { Entry } from '@/services/numbers';
+import { useStore } from '@/store';
 import { refused, type PressOutcome } from '@/store/feedback';
 import type { KeypadActions } from '@/store/keypadActions';
-import {
-  selectClearLosesSum,
-  selectCopyText,
-  selectNumberToConvert,
-  selectWouldRefuse,
-} from '@/store/slices/calculatorSlice';
-import { useLook } from '@/theme';
+import { pasteIntoSum } from '@/store/paste';
 
 import { useCopy } from './useCopy';
+import { useWording } from './useWording';
 
 export type CalculatorAction = CalculatorKey | 'convert';
 
 const { getState } = useStore;
 
-function enter(key: CalculatorKey, format: NumberFormat): PressOutcome {
-  const { pressCalculatorKey, settings } = getState();
-  const outcome = pressCalculatorKey(key);
+function enter(key: CalculatorKey, wording: Wording): PressOutcome {
+  const outcome = getState().applyStep(pressKey, key);
   return {
     refusal: outcome.refusal,
-    flips: outcome.event === 'changed' || outcome.event === 'changeCancelled',
-    announcement: announcements.calculatorKey(outcome, {
-      format,
-      twoDecimals: settings.twoDecimals,
-    }),
+    announcement: announcements.calculatorKey(key, outcome, wording),
   };
 }
 
-function clear(format: NumberFormat): PressOutcome {
-  if (!getState().settings.confirmClear || !selectClearLosesSum(getState()))
-    return enter('clear', format);
-  getState().askToConfirm({
+function clear(wording: Wording): PressOutcome {
+  const { settings, calculation, askToConfirm } = getState();
+  if (!settings.confirmClear || isEmptySum(calculation.sum)) return enter('clear', wording);
+  askToConfirm({
     title: 'Clear calculation?',
     confirmLabel: 'Clear',
-    onConfirm: () => announce(enter('clear', format).announcement!),
+    onConfirm: () => announce(enter('clear', wording).announcement!),
   });
   return {};
 }
 
 function wouldRefuse(action: CalculatorAction): boolean {
-  if (action !== 'convert') return selectWouldRefuse(getState(), action);
-  return !selectCalcState(getState()).error && !selectNumberToConvert(getState());
+  const { calculation } = getState();
+  if (action !== 'convert') return pressKey(calculation, action).refusal !== undefined;
+  return !calculation.sum.failure && 'refusal' in numberToConvert(calculation);
+}
+
+function entryBeingTyped(): Entry | null {
+  const { lines, isFinished, failure } = getState().calculation.sum;
+  const { entry, percent } = lastTerm(lines);
+  return isFinished || failure || percent ? null : entry;
 }
 
 export function useCalculatorActions(): KeypadActions<CalculatorAction> {
-  const { numberFormat } = useLook();
+  const wording = useWording();
   const navigation = useNavigation();
   const copy = useCopy();
 
   return useMemo(() => {
     function sendToConverter(): PressOutcome {
-      if (selectCalcState(getState()).error) return enter('backspace', numberFormat);
-      const number = selectNumberToConvert(getState());
-      if (!number) return refused(NO_NUMBER.refusal);
-      getState().receiveAmount(number);
+      const { calculation, receiveAmount } = getState();
+      if (calculation.sum.failure) return enter('backspace', wording);
+      const number = numberToConvert(calculation);
+      if ('refusal' in number) return refused(number.refusal);
+      receiveAmount(number);
       navigation.navigate('Converter');
-      return { announcement: announcements.conversion(getState(), numberFormat) };
+      return { announcement: announcements.conversion(getState(), wording) };
     }
 
     function press(action: CalculatorAction): PressOutcome {
       if (action === 'convert') return sendToConverter();
-      return action === 'clear' ? clear(numberFormat) : enter(action, numberFormat);
+      return action === 'clear' ? clear(wording) : enter(action, wording);
     }
 
     return {
       press,
       wouldRefuse,
-      entry: () => selectNumberToConvert(getState()),
-      copy: () => void copy(selectCopyText(getState())),
+      entry: entryBeingTyped,
+      copy: () => void copy(copyTextOf(getState().calculation, wording.twoDecimals)),
+      paste: () => void pasteIntoSum(wording),
     };
-  }, [copy, navigation, numberFormat]);
+  }, [copy, navigation, wording]);
 }

@@ -7,9 +7,10 @@ import { editEntry, isBlank, type EntryKey } from '@/services/numbers';
 import { useStore } from '@/store';
 import { giveFeedback, refused, type PressOutcome } from '@/store/feedback';
 import type { KeypadActions } from '@/store/keypadActions';
-import { useLook } from '@/theme';
+import { pasteIntoConverter } from '@/store/paste';
 
 import { useCopy } from './useCopy';
+import { useWording } from './useWording';
 
 interface ConverterActions extends KeypadActions<EntryKey> {
   readonly swap: () => void;
@@ -17,7 +18,7 @@ interface ConverterActions extends KeypadActions<EntryKey> {
 }
 
 export function useConverterActions(): ConverterActions {
-  const { numberFormat } = useLook();
+  const wording = useWording();
   const copy = useCopy();
 
   return useMemo(() => {
@@ -27,7 +28,7 @@ export function useConverterActions(): ConverterActions {
       const { refusal } = getState().pressAmountKey(key) ?? {};
       return refusal
         ? refused(refusal)
-        : { announcement: announcements.amountKey(getState(), numberFormat) };
+        : { announcement: announcements.amountKey(key, getState(), wording) };
     }
 
     function clear(): PressOutcome {
@@ -42,7 +43,7 @@ export function useConverterActions(): ConverterActions {
     }
 
     function swap(): void {
-      getState().swapCurrencies(() => announce(announcements.swap(getState(), numberFormat)));
+      getState().swapCurrencies(() => announce(announcements.swap(getState(), wording)));
     }
 
     return {
@@ -52,6 +53,7 @@ export function useConverterActions(): ConverterActions {
       wouldRefuse: (key) => 'refusal' in editEntry(getState().converter.amount, key),
       entry: () => getState().converter.amount,
       copy: () => void copy(convert(getState().converter, getState().snapshot.rates).decimalText),
+      paste: () => void pasteIntoConverter(wording),
     };
-  }, [copy, numberFormat]);
+  }, [copy, wording]);
 }

@@ -44,7 +44,7 @@ export function useHardwareKeyboard(
 
     function onKeyDown(event: KeyboardEvent): void {
       const focused = document.activeElement;
-      if (isShortcut(event)) return isCopy(event) && !event.repeat ? onCopy() : undefined;
+      if (isShortcut(event)) return isCopy(event) && !event.repeat ? onCopy?.() : undefined;
 
       const arrow = ARROWS[event.key];
       if (arrow || event.key === 'Tab') idleControl.current = null;

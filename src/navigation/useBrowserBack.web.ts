@@ -1,4 +1,4 @@
-import { CommonActions, StackActions, type Route } from '@react-navigation/native';
+import { StackActions, type Route } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useStore } from '@/store';
@@ -7,27 +7,30 @@ import type { Navigation } from './useBrowserBack';
 
 type StackedRoute = Pick<Route<string>, 'name' | 'params'>;
 
-const routeInBrowser = (): StackedRoute | undefined => history.state?.stackedRoute;
+const routesInBrowser = (): StackedRoute[] => history.state?.stackedRoutes ?? [];
 
 /**
- * Gives a screen over the tabs one entry in the browser's history, for Back to close it. The
+ * Gives each screen over the tabs one entry in the browser's history, for Back to close it. The
  * address never changes, as it would with React Navigation's linking, so any host can reload it.
  */
 export function useBrowserBack(navigation: Navigation): void {
   useEffect(() => {
-    // history.back() takes a moment, and an entry pushed meanwhile would be lost.
+    // history.go() takes a moment, and an entry pushed meanwhile would be lost.
     let isGoingBack = false;
-    const routeInApp = (): StackedRoute | undefined => navigation.getRootState()?.routes[1];
+    const routesInApp = (): StackedRoute[] =>
+      (navigation.getRootState()?.routes ?? [])
+        .slice(1)
+        .map(({ name, params }) => ({ name, params }));
 
     function followApp(): void {
       if (isGoingBack) return;
-      const route = routeInApp();
-      if (route) {
-        const entry = { stackedRoute: { name: route.name, params: route.params } };
-        history[routeInBrowser() ? 'replaceState' : 'pushState'](entry, '');
-      } else if (routeInBrowser()) {
-        isGoingBack = true;
-        history.back();
+      const routes = routesInApp();
+      const depth = routesInBrowser().length;
+      isGoingBack = depth > routes.length;
+      if (isGoingBack) history.go(routes.length - depth);
+      else history.replaceState({ stackedRoutes: routes.slice(0, depth) }, '');
+      for (let count = depth + 1; count <= routes.length; count++) {
+        history.pushState({ stackedRoutes: routes.slice(0, count) }, '');
       }
     }
 
@@ -39,12 +42,15 @@ export function useBrowserBack(navigation: Navigation): void {
       }
       // An open question belongs to the screen that is being left.
       useStore.getState().closeQuestion();
-      const route = routeInBrowser();
-      if (route) navigation.dispatch(CommonActions.navigate(route.name, route.params));
-      else if (routeInApp()) navigation.dispatch(StackActions.popToTop());
+      const routes = routesInBrowser();
+      const depth = routesInApp().length;
+      if (routes.length < depth) navigation.dispatch(StackActions.pop(depth - routes.length));
+      for (const { name, params } of routes.slice(depth)) {
+        navigation.dispatch(StackActions.push(name, params));
+      }
     }
 
-    // A reload starts at the calculator, and the entry of the screen that was open must go.
+    // A reload reopens only the line editor, and the entries of any other screens must go.
     followApp();
     const stopFollowingApp = navigation.addListener('state', followApp);
     window.addEventListener('popstate', followBrowser);

@@ -4,8 +4,10 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { PickerList } from '@/components/converter/PickerList';
 import { SearchField } from '@/components/converter/SearchField';
 import { TitledScreen } from '@/components/TitledScreen';
-import { useAnnounce } from '@/hooks/useAnnounce';
+import { useWording } from '@/hooks/useWording';
+import { announcements } from '@/services/announcements';
 import { pickerItems } from '@/services/currencies/search';
+import { announce } from '@/services/feedback';
 import { useStore } from '@/store';
 import type { StackRoutes } from '@/types/routes';
 
@@ -14,7 +16,7 @@ type CurrencyPickerProps = NativeStackScreenProps<StackRoutes, 'CurrencyPicker'>
 export function CurrencyPickerScreen({ navigation, route }: CurrencyPickerProps): ReactElement {
   const { side } = route.params;
   const [query, setQuery] = useState('');
-  const announce = useAnnounce();
+  const wording = useWording();
   // As they were on opening, so that a row stays under the finger that stars it.
   const [favourites] = useState(() => useStore.getState().converter.favourites);
   const items = useMemo(() => pickerItems(query, favourites), [query, favourites]);
@@ -23,10 +25,10 @@ export function CurrencyPickerScreen({ navigation, route }: CurrencyPickerProps)
   const choose = useCallback(
     (code: string) =>
       useStore.getState().chooseCurrency(side, code, () => {
-        announce.conversion();
+        announce(announcements.conversion(useStore.getState(), wording));
         navigation.goBack();
       }),
-    [announce, navigation, side]
+    [navigation, side, wording]
   );
 
   return (

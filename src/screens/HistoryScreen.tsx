@@ -7,9 +7,13 @@ import { ActionButton } from '@/components/ActionButton';
 import { EmptyNote } from '@/components/EmptyNote';
 import { HistoryRow } from '@/components/history/HistoryRow';
 import { TitledScreen } from '@/components/TitledScreen';
-import { useAnnounce } from '@/hooks/useAnnounce';
 import { useColumnStyle } from '@/hooks/useColumnStyle';
+import { useWording } from '@/hooks/useWording';
+import { announcements } from '@/services/announcements';
+import { plainOperand, putNumber } from '@/services/calculator';
+import { announce } from '@/services/feedback';
 import type { HistoryEntry } from '@/services/history';
+import { carried, fromExactText } from '@/services/numbers';
 import { useStore } from '@/store';
 
 export function HistoryScreen(): ReactElement {
@@ -17,15 +21,16 @@ export function HistoryScreen(): ReactElement {
   const history = useStore((state) => state.history);
   const hasUnreadable = useStore((state) => state.hasUnreadableHistory);
   const askToClearHistory = useStore((state) => state.askToClearHistory);
-  const announce = useAnnounce();
+  const wording = useWording();
 
   const recall = useCallback(
     (entry: HistoryEntry) => {
-      useStore.getState().recall(entry);
-      announce.calculation();
+      const result = plainOperand(carried(fromExactText(entry.exact)));
+      const { calculation } = useStore.getState().applyStep(putNumber, result);
+      announce(announcements.calculation(calculation, wording));
       navigation.goBack();
     },
-    [announce, navigation]
+    [navigation, wording]
   );
 
   return (

@@ -10,4 +10,5 @@ export interface KeypadActions<Action> {
   /** The number that the keys write to. */
   readonly entry: () => Entry | null;
   readonly copy: () => void;
+  readonly paste: () => void;
 }

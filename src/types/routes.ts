@@ -8,6 +8,8 @@ export type StackRoutes = {
   Tabs: undefined;
   History: undefined;
   Sum: undefined;
+  LineEditor: undefined;
+  SavedSum: { entryId: string };
   Profiles: undefined;
   CurrencyPicker: { side: 'fromCode' | 'toCode' };
 };

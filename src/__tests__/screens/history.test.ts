@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { launch, press, restart, spoken, store, textOf, textsOf, type } from '../support/app';
 import { device } from '../support/device';
 import { historyOf } from '../support/historyOf';
+import { labelsOf } from '../support/lines';
 
 test('a tap loads the exact result, also after a restart', async () => {
   await launch();
@@ -24,6 +25,44 @@ test('rows follow a change of locale', async () => {
   await restart();
   await press('open-history');
   expect(textOf('history-entry')).toMatch(/^2\.000 ÷ 3 ≈ 666,666666667\d+ \w{3} \d{4}, \d\d:\d\d$/);
+});
+
+test('Open shows every line and the stored answer, and disturbs nothing', async () => {
+  await launch();
+  await type('48=/3+2*5=7+');
+  await restart();
+  await press('open-history', 'history-open');
+  expect(labelsOf('sum-row')).toEqual([
+    '1, 48. Total 48',
+    '2, divided by 3. Total 16',
+    '3, plus 2 times 5, is 10. Total 26',
+  ]);
+  expect(textOf('sum-answer')).toBe('26');
+  await press('nav-back', 'nav-back');
+  expect(textOf('calc-expression')).toBe('7 +');
+});
+
+test.each([
+  ['1+2+3=', '1 + 2 + 3 ='],
+  ['1+2+3C', '1 + 2 + 3 +'],
+])('after %s, Use this sum gives "%s" and saves nothing more', async (keys, expression) => {
+  await launch();
+  await type(`${keys}8*9`);
+  await press('open-history', 'history-open', 'sum-use');
+  expect(textOf('calc-expression')).toBe(expression);
+  await press('open-sum', 'sum-restore');
+  expect(textOf('sum-answer')).toBe('72');
+  await press('nav-back', 'open-history');
+  expect(textsOf('history-entry')).toHaveLength(1);
+});
+
+test('an entry that cannot be read as lines shows its whole expression and its answer', async () => {
+  const expression = `2 × (${'3 + '.repeat(30)}4)`;
+  store('history', historyOf(1, { expression, exact: '188/1' }));
+  await launch();
+  await press('open-history', 'history-open');
+  expect([textOf('sum-expression'), textOf('sum-answer')]).toEqual([expression, '188']);
+  expect(screen.queryByTestId('sum-use')).toBeNull();
 });
 
 const gesture = (testID, event) => () =>

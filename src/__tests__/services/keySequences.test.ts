@@ -1,19 +1,22 @@
-import { calcStateOf, copyTextOf, displayedNumber, recallValue } from '@/services/calculator';
+import { calcStateOf, copyTextOf, numberToConvert } from '@/services/calculator';
 import { withSum, writeHistoryEntry } from '@/services/history';
 import { encodeEntry, entrySchema } from '@/services/storage/storedEntry';
-import { fromExactText, handOver, localise, toDecimal, writeEntry, ZERO } from '@/services/numbers';
+import { handOver, localise, toDecimal, writeEntry } from '@/services/numbers';
 
 import { EN_US, readTable, run } from '../support/engine';
 
 test.each(readTable('key-sequences.tsv'))('$rule: $keys', (row) => {
   const state = run(row.keys);
-  const history = state.history.map(writeHistoryEntry).reverse();
+  const history = state.history.toReversed().map((entry) => {
+    const { sum, answer } = writeHistoryEntry(entry);
+    return localise(`${sum} ${answer}`, EN_US) + (entry.notFinished ? ' (not finished)' : '');
+  });
   expect({
     ...row,
     expression: localise(state.expression, EN_US),
     display: localise(state.display, EN_US),
     rounded: state.rounded ? 'yes' : 'no',
-    history: history.map(({ sum, answer }) => localise(`${sum} ${answer}`, EN_US)).join(' | '),
+    history: history.join(' | '),
   }).toEqual(row);
 });
 
@@ -21,10 +24,12 @@ test.each([
   ['-=', '', '0'],
   ['5*-=', '5 =', '5'],
   ['5.%', '5%', '0.05'],
-  ['5%.', '0.', '0.'],
+  ['5%.', '5% × 0.', '0.'],
+  ['200*10%5=', '200 × 10% × 5 =', '100'],
+  ['5/0%7', '5 ÷ 0%', 'Cannot divide by zero'],
   ['50%=%', '0.5%', '0.005'],
   ['-05', '−5', '−5'],
-  ['2+3=-1=', '5 − 1 =', '4'],
+  ['2+3=-1=', '2 + 3 − 1 =', '4'],
   ['5/0%=', '5 ÷ 0%', 'Cannot divide by zero'],
   ['5/0=-', '−', '−'],
   ['5/0=%', '', '0'],
@@ -36,7 +41,8 @@ test.each([
   ['100+10%*<<*2=', '100 + 10 × 2 =', '120'],
   ['100+10%*2*3=', '(100 + 10%) × 2 × 3 =', '660'],
   ['100+50*10%*2=', '100 + 50 × 10% × 2 =', '110'],
-  ['2+3=*H', '5', '5'],
+  ['2+3=*H', '2 + 3 =', '5'],
+  ['2+3=*-+*2=', '(2 + 3) × 2 =', '10'],
   ['40+10=%H', '50', '50'],
   ['5*-H', '5 ×', '5'],
 ])('%s shows "%s" and %s', (keys, expression, display) => {
@@ -60,14 +66,22 @@ test('the accumulator is what the pending operator will work on', () => {
 });
 
 test.each([
-  ['2+3*', '× takes only the last part. For the total, press = first'],
-  ['2-3*4/5', '÷ takes only the last part. For the total, press = first'],
+  ['12+8+10/', 'Only 10 is divided'],
+  ['12+8+10.50/3=', 'Only 10.50 is divided'],
+  ['2-3*4/5', 'Only 12 is divided'],
+  ['100+50*10%', 'Only 50 is multiplied'],
+  ['12+8/4+', null],
+  ['12+8=/4/2', null],
+  ['12/4', null],
+  ['3.49+2*', null],
+  ['1+2+3=4', 'New sum'],
+  ['1+2+3=45', null],
+  ['1+2=4', null],
   ['2*3*', null],
   ['2+3*4+', null],
   ['2+3*4=', null],
   ['48.50+15%/', null],
   ['2+5/0=', 'Backspace gets the sum back'],
-  ['1+2+3c(2)', 'Changing 2 of 3'],
 ])('the note after %s is %s', (keys, note) => {
   expect(run(keys).note).toBe(note);
 });
@@ -79,6 +93,7 @@ test.each([
   ['5+%', 'Type a number first'],
   ['-%', 'Type a number first'],
   ['5%%', 'Already a percentage'],
+  ['200+10%5', 'Press an operator or = first'],
 ])('the last key of %s is refused', (keys, refusal) => {
   expect(run(keys)).toMatchObject({ refusal, calculation: run(keys.slice(0, -1)).calculation });
 });
@@ -108,20 +123,21 @@ describe('limits', () => {
     expect(onePlus('4.99999999')).toBe('1.00000000001');
   });
 
-  test('an operator after the 100th number finishes the sum and carries on', () => {
+  test('+ after the 100th number finishes the sum and carries on', () => {
     expect(run('1+'.repeat(99)).history).toHaveLength(0);
     const state = run('1+'.repeat(100));
     expect(state).toMatchObject({ expression: '100 +', history: [{ result: '100' }] });
   });
 
-  test.each(['*', '/'])('%s after the 100th number is refused', (key) => {
-    const full = `${'1+'.repeat(99)}1`;
+  test.each(['*', '/'])('%s runs the line in hand on to the 110th number', (key) => {
+    const full = `${'1+'.repeat(99)}1${`${key}1`.repeat(10)}`;
     expect(run(full + key)).toMatchObject({
-      refusal: '100 numbers is the limit. Press = first',
+      refusal: 'The sum is full. Press = first',
       calculation: run(full).calculation,
       history: [],
     });
-    expect(run(`${full}=${key}`).display).toBe('100');
+    expect(run(`${full}=${key}1=`).expression).toMatch(/^100 . 1 =$/);
+    expect(run(`${full}=${key}B`).expression).toBe(run(`${full}=`).expression);
   });
 
   test('a total out of range fails only once it is needed', () => {
@@ -136,13 +152,13 @@ describe('limits', () => {
     const back = (times) => '/1.00000000000001'.repeat(times);
     expect(run(`1${there(35)}${back(35)}=`)).toMatchObject({ display: '1', rounded: false });
     expect(run(`1${there(36)}${back(36)}=`)).toMatchObject({ display: '1', rounded: true });
-    expect(run(`1${there(36)}${back(36)}=+1=`).expression).toBe('≈1 + 1 =');
+    expect(run(`1${there(36)}${back(36)}=+1=`).rounded).toBe(true);
   });
 
   test('the history keeps the newest 500', () => {
     let history = [];
     for (let i = 1; i <= 501; i++) {
-      history = withSum(history, { expression: `${i} × 0`, value: ZERO }, new Date(0));
+      history = withSum(history, run(`${i}*0=`).toSave[0], new Date(0));
     }
     expect(new Set(history.map(({ id }) => id)).size).toBe(500);
     expect([history[0].expression, history[499].expression]).toEqual(['501 × 0', '2 × 0']);
@@ -150,8 +166,7 @@ describe('limits', () => {
 });
 
 describe('recall', () => {
-  const recall = (before, sum, after) =>
-    run(after, recallValue(run(before).calculation, fromExactText(run(sum).history[0].exact)));
+  const recall = (before, sum, after) => run(`${before}r(${sum})${after}`);
 
   test.each([
     ['10+', '2+3=', '=', '10 + 5 =', '15'],
@@ -176,23 +191,39 @@ describe('the number handed to the converter', () => {
     ['1234.50', '1234.5', '1234.50', false],
     ['123456789012345', '123456789012345', '123456789012345', false],
     ['-5.', '-5', '−5', false],
-    ['200+10%', '20', '20', false],
+    ['200+10%', '220', '220', false],
+    ['86.40+12.5%/4', '24.3', '24.3', false],
+    ['2+3*-', '5', '5', false],
+    ['', '0', '0', false],
     ['8+5-', '13', '13', false],
   ])('%s', (keys, digits, text, rounded) => {
-    const entry = handOver(displayedNumber(run(keys).calculation));
+    const entry = handOver(numberToConvert(run(keys).calculation));
     expect(toDecimal(entry.value).toString()).toBe(digits);
     expect(writeEntry(entry)).toEqual({ text, rounded });
   });
 
   test('one that would round to 1e100 can still be stored', () => {
     const e98 = '100000000000000*'.repeat(7);
-    const entry = handOver(displayedNumber(run(`${e98}99+${e98}.5-1+${e98}.5=`).calculation));
+    const entry = handOver(numberToConvert(run(`${e98}99+${e98}.5-1+${e98}.5=`).calculation));
     expect(entrySchema.parse(encodeEntry(entry))).toEqual(entry);
     expect(writeEntry(entry)).toEqual({ text: '1e100', rounded: true });
   });
 
-  test.each(['-', '5/0='])('there is none after %s', (keys) => {
-    expect(displayedNumber(run(keys).calculation)).toBeNull();
+  test.each([
+    ['-', 'Type a number first'],
+    ['5/0', 'Cannot divide by zero'],
+  ])('is refused after %s', (keys, refusal) => {
+    expect(numberToConvert(run(keys).calculation)).toEqual({ refusal });
+  });
+
+  test.each([
+    ['56.03/3', '18.68', true],
+    ['12.5', '12.50', false],
+    ['1.005-.00000000000001*.00000000000001', '1.00', true],
+    ['123456789012345', '123456789012345', false],
+  ])('with Two decimals, %s reads %s', (keys, text, rounded) => {
+    const entry = handOver(numberToConvert(run(keys).calculation));
+    expect(writeEntry(entry, true)).toEqual({ text, rounded });
   });
 });
 
@@ -200,6 +231,7 @@ test.each([
   ['19.5=', '19.50', false, '19.50'],
   ['56.03/3=', '18.68', true, '18.68'],
   ['-1.005*1=', '−1.01', true, '-1.01'],
+  ['1.005-.00000000000001*.00000000000001=', '1.00', true, '1.00'],
   ['.999*1=', '1.00', true, '1.00'],
   ['1-1=', '0.00', false, '0.00'],
   ['1/100=', '0.01', false, '0.01'],

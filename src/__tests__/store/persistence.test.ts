@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { storedCalculation, storedConverter } from '@/services/storage';
-import { useStore } from '@/store';
+import { pressKey } from '@/services/calculator';
+import { storedConverter } from '@/services/storage';
+import { selectCalcState, useStore } from '@/store';
 
 import versionOne from '../fixtures/stored-version-1.json';
 import versionTwo from '../fixtures/stored-version-2.json';
@@ -17,6 +18,7 @@ import {
   type,
 } from '../support/app';
 import { device } from '../support/device';
+import { typeInEditor } from '../support/lines';
 
 const KEYS = Object.keys(versionOne);
 const warnings = () => spoken().filter((words) => words.startsWith("Couldn't save"));
@@ -31,13 +33,15 @@ function storeFixture(fixture) {
 function expectWhole(keys, fixture = versionOne) {
   const state = useStore.getState();
   const opened = {
-    calculation: storedCalculation.encode(state),
+    calculation: selectCalcState(state),
     converter: storedConverter.encode(state),
     history: state.history,
     rates: state.snapshot,
     settings: state,
   };
-  for (const key of keys) expect(opened[key]).toMatchObject(fixture[key].data);
+  const calculation = { data: { expression: '(≈33.3333333333 + 20%) × −1.50', display: '−1.50' } };
+  const stored = { ...fixture, calculation };
+  for (const key of keys) expect(opened[key]).toMatchObject(stored[key].data);
 }
 
 test('version 1 data opens whole, and only its history is written anew', async () => {
@@ -56,26 +60,34 @@ test('version 1 data opens whole, and only its history is written anew', async (
   expect(textOf('converter-result')).toBe('2,500');
 });
 
-test('version 2 data opens whole, with its change, its kept sum and its dated rates', async () => {
+test('version 2 data opens whole, with its change and its dated rates', async () => {
   storeFixture(versionTwo);
   await launch();
-  expectWhole(['calculation', 'converter', 'rates', 'settings'], versionTwo);
+  expectWhole(['converter', 'rates', 'settings'], versionTwo);
   expect(useStore.getState().history).toMatchObject([
     { expression: '(2 + 3) × 4', exact: '20/1' },
     ...versionOne.history.data,
   ]);
   expect(device.writes).toEqual([]);
-  expect(textOf('calc-note')).toBe('Changing 1 of 4');
-  await type('5==');
+  expect(textsOf(/^line-(title|was|now)$/)).toEqual(['Line 1 of 3', 'Was 3.49', '7.2']);
+  await typeInEditor('5=');
+  await press('nav-back');
+  await type('=');
   expect([textOf('calc-expression'), textOf('calc-display')]).toEqual([
     '7.25 + 2 × 1.99 − 10% =',
     '10.11',
   ]);
-  await press('open-sum', 'sum-restore', 'nav-back');
-  expect([textOf('calc-expression'), textOf('calc-display')]).toEqual(['(2 + 3) × 4 =', '20.00']);
   await press('tab-converter');
   expect(textOf('converter-result')).toBe('3,000');
   expect(textOf('rates-date')).toContain('9 Jan 2099');
+});
+
+test('version 2’s sum behind Bring back comes back', async () => {
+  storeFixture(versionTwo);
+  await launch();
+  await typeInEditor('C');
+  await press('sum-restore', 'nav-back');
+  expect([textOf('calc-expression'), textOf('calc-display')]).toEqual(['(2 + 3) × 4 =', '20.00']);
 });
 
 test.each([
@@ -99,7 +111,7 @@ test('leaving saves a key that is still waiting its turn', async () => {
   device.isConnected = false;
   await launch();
   act(() => {
-    for (const key of '1+2=') useStore.getState().pressCalculatorKey(key);
+    for (const key of '1+2=') useStore.getState().applyStep(pressKey, key);
   });
   expect(device.writes).toEqual([]);
   await act(async () => device.appStateListeners.forEach((listener) => listener('background')));

@@ -31,7 +31,10 @@ jest.mock('expo-speech', () => ({
   stop: jest.fn(async () => {}),
 }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-clipboard', () => ({
+  setStringAsync: jest.fn(async () => true),
+  getStringAsync: jest.fn(),
+}));
 jest.mock('expo-constants', () => ({ expoConfig: require('../../../app.json').expo }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-localization', () => ({ useLocales: () => [mockDevice.locale] }));

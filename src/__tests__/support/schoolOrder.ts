@@ -1,4 +1,6 @@
 // A reader of expression lines on unreduced BigInt pairs, sharing nothing with the engine.
+import { answerOf } from './engine';
+
 const OPERATIONS = {
   '+': ([a, b], [c, d]) => [a * d + c * b, b * d],
   '−': ([a, b], [c, d]) => [a * d - c * b, b * d],
@@ -44,6 +46,6 @@ function evaluateBySchoolOrder(line) {
 
 export function expectLineGivesResult({ expression, calculation }) {
   const [numerator, denominator] = evaluateBySchoolOrder(expression);
-  const { s, n, d } = calculation.sum.result.fraction;
+  const { s, n, d } = answerOf(calculation).fraction;
   expect(String(s * n * denominator)).toBe(String(numerator * d));
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSumActions } from '@/hooks/useSumActions';
 import type { CalculatorLayout } from '@/services/layout';
 import { useStore } from '@/store';
-import { selectCanBringBack } from '@/store/slices/calculatorSlice';
+import { selectBringBackOffer, selectCanBringBack } from '@/store/slices/calculatorSlice';
 import { useLook } from '@/theme';
 
 import { BringBackButton } from './BringBackButton';
@@ -22,7 +22,9 @@ interface CalculatorPanelProps {
 /** Lies over the display's button, and not inside it: a control within a control is pressed twice. */
 function BringBackOffer({ layout }: { layout: CalculatorLayout }): ReactElement | null {
   const { bringBack } = useSumActions();
-  const offer = useStore((state) => (selectCanBringBack(state) ? 'the last sum' : null));
+  const offer = useStore((state) =>
+    selectCanBringBack(state) ? selectBringBackOffer(state) : null
+  );
   if (!offer) return null;
 
   const { field, display } = layout;

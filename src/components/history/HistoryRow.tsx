@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,14 +12,17 @@ import { ScaledText } from '@/components/ScaledText';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useDeleteGesture } from '@/hooks/useDeleteGesture';
 import { useTabArea } from '@/hooks/useTabArea';
+import { useWording } from '@/hooks/useWording';
+import { labelHistoryEntry } from '@/services/announcements';
 import { localTime } from '@/services/dates';
-import { writeHistoryEntry, type HistoryEntry } from '@/services/history';
-import { fitHistoryRow, SMALLEST_TARGET } from '@/services/layout';
-import { inWords, localise } from '@/services/numbers';
+import { NOT_FINISHED, writeHistoryEntry, type HistoryEntry } from '@/services/history';
+import { fitHistoryRow } from '@/services/layout';
+import { localise } from '@/services/numbers';
 import { useStore } from '@/store';
 import { space, stroke, useLook } from '@/theme';
 
-const BESIDE_TEXT = SMALLEST_TARGET + space.small + 2 * (space.medium + stroke.thin);
+const BUTTON_WIDTH = 104;
+const BESIDE_TEXT = BUTTON_WIDTH + space.small + 2 * (space.medium + stroke.thin);
 
 interface HistoryRowProps {
   entry: HistoryEntry;
@@ -30,9 +34,11 @@ export const HistoryRow = memo(function HistoryRow({
   onRecall,
 }: HistoryRowProps): ReactElement {
   const { theme, numberFormat, fittedScale } = useLook();
-  const { sum, answer } = writeHistoryEntry(entry);
-  const time = localTime(entry.createdAt);
-  const words = inWords(`${sum} ${answer}`, numberFormat);
+  const navigation = useNavigation();
+  const wording = useWording();
+  const { sum, answer } = writeHistoryEntry(entry, wording.twoDecimals);
+  const time = (entry.notFinished ? `${NOT_FINISHED}. ` : '') + localTime(entry.createdAt);
+  const words = labelHistoryEntry(entry, wording);
   const shown = localise(`${sum} ${answer}`, numberFormat);
   const room = { width: useContentWidth() - BESIDE_TEXT, height: useTabArea().height };
   const fit = fitHistoryRow({ sum, answer }, room, fittedScale, numberFormat);
@@ -66,13 +72,21 @@ export const HistoryRow = memo(function HistoryRow({
           </Card>
         </Animated.View>
       </GestureDetector>
-      <ActionButton
-        testID="history-delete"
-        label={`Delete ${words}`}
-        text={null}
-        icon={Trash}
-        onPress={offerDelete}
-      />
+      <View style={styles.buttons}>
+        <ActionButton
+          testID="history-open"
+          label={`Open ${words}`}
+          text="Open"
+          onPress={() => navigation.navigate('SavedSum', { entryId: entry.id })}
+        />
+        <ActionButton
+          testID="history-delete"
+          label={`Delete ${words}`}
+          text={null}
+          icon={Trash}
+          onPress={offerDelete}
+        />
+      </View>
     </View>
   );
 });
@@ -80,5 +94,6 @@ export const HistoryRow = memo(function HistoryRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.small, marginTop: space.small },
   fill: { flex: 1 },
+  buttons: { width: BUTTON_WIDTH, gap: space.small },
   card: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
 });

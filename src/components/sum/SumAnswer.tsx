@@ -4,21 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { FittedNumber } from '@/components/FittedNumber';
 import { readAs } from '@/components/readAs';
 import { ScaledText } from '@/components/ScaledText';
-import type { Sum } from '@/services/calculator';
-import { inWords, withRoundingMark, writeInFull } from '@/services/numbers';
+import type { ListedAnswer } from '@/services/calculator';
+import { innerWidth } from '@/services/layout';
+import { inWords } from '@/services/numbers';
 import { radius, space, stroke, useLook } from '@/theme';
 
 const ANSWER_SIZE = 48;
-const AROUND_TEXT = 2 * (space.medium + stroke.medium);
 
-/** How the sum ends: its answer at all 20 digits, or its error. Nothing while it is unfinished. */
-export function SumAnswer({ sum, width }: { sum: Sum; width: number }): ReactElement | null {
+export function SumAnswer({ title, text, width }: ListedAnswer & { width: number }): ReactElement {
   const { theme, numberFormat } = useLook();
-  const { result, failure } = sum;
-  const text = failure?.message ?? (result && withRoundingMark(writeInFull(result)));
-  if (!text) return null;
-
-  const title = failure ? 'No answer' : 'Answer';
   return (
     <View
       {...readAs(`${title}, ${inWords(text, numberFormat)}`)}
@@ -28,8 +22,8 @@ export function SumAnswer({ sum, width }: { sum: Sum; width: number }): ReactEle
       <FittedNumber
         testID="sum-answer"
         text={text}
-        rounded={false}
-        width={width - AROUND_TEXT}
+
+        width={innerWidth(width, styles.answer)}
         baseSize={ANSWER_SIZE}
       />
     </View>

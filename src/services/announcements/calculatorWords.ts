@@ -1,74 +1,87 @@
 import {
   calcStateOf,
+  lastTerm,
   OPERATOR_SYMBOLS,
+  writeLines,
+  writeNotice,
   writeOperand,
-  writeRow,
   type Calculation,
-  type KeyOutcome,
-  type Row,
+  type CalculatorKey,
+  type StepOutcome,
 } from '@/services/calculator';
-import {
-  decimalMarkName,
-  inWords,
-  isBlank,
-  withRoundingMark,
-  type NumberFormat,
-} from '@/services/numbers';
+import { decimalMarkName, inWords, withRoundingMark } from '@/services/numbers';
 
-export interface CalculatorWording {
-  readonly format: NumberFormat;
-  readonly twoDecimals: boolean;
-}
+import type { Wording } from './announcement';
 
-const EVENT_WORDS = {
-  errorTakenBack: 'sum is back',
-  changed: 'changed',
-  changeCancelled: 'not changed',
+const BEFORE_NUMBER = {
+  cleared: '',
+  errorTakenBack: 'sum is back, ',
+  newSum: 'New sum, ',
+  percentOf: 'of ',
 } as const;
 
-function describeDisplay(
+/** The keys that bring up "Only 10 is divided", or leave it beside the answer. */
+const KEYS_WITH_NOTE: readonly CalculatorKey[] = ['/', '%', '='];
+
+/** How the calculator stands or, while the editor is open, how its line reads. */
+export function describeDisplay(
   calculation: Calculation,
-  { format, twoDecimals }: CalculatorWording
+  { format, twoDecimals }: Wording
 ): string {
-  const { display, rounded, pendingOp, justEvaluated, error } = calcStateOf(
-    calculation,
-    twoDecimals
+  const { sum, edit } = calculation;
+  if (edit) return inWords(writeLines(edit.lines, twoDecimals), format) || 'no number';
+
+  const state = calcStateOf(calculation, twoDecimals);
+  if (state.error) return state.error;
+  const number = inWords(withRoundingMark({ text: state.display, rounded: state.rounded }), format);
+  if (state.justEvaluated) return `equals ${number}`;
+
+  const last = lastTerm(sum.lines);
+  if (last.percent) return `${inWords(writeOperand(last, twoDecimals), format)} is ${number}`;
+  if (!state.isOperatorWaiting) return number;
+  const isTotal = sum.lines.at(-1)!.terms.length === 1;
+  return `${inWords(OPERATOR_SYMBOLS[last.operator], format)}, ${isTotal ? 'total ' : ''}${number}`;
+}
+
+function describeDeleted(deleted: NonNullable<StepOutcome['deleted']>, wording: Wording): string {
+  const { format, twoDecimals } = wording;
+  if (deleted === '.') return decimalMarkName(format);
+  return inWords(
+    typeof deleted === 'string' ? deleted : writeOperand(deleted, twoDecimals),
+    format
   );
-  if (error) return error;
-
-  const { sum, change } = calculation;
-  const number = inWords(withRoundingMark({ text: display, rounded }), format);
-  const operator = pendingOp && inWords(OPERATOR_SYMBOLS[pendingOp], format);
-  if (change) return operator && !change.operand ? `${operator} ${number}` : number;
-  if (justEvaluated) return `equals ${number}`;
-  if (sum.current.percent) return `${inWords(writeOperand(sum.current), format)} is ${number}`;
-  if (!operator || !isBlank(sum.current.entry)) return number;
-  return `${operator}, ${sum.terms.at(-1)?.waiting ? 'only the last part,' : 'total'} ${number}`;
 }
 
-/** Where the calculator stands after a recall, a bringing back or the start of a change. */
-export function describeCalculation(calculation: Calculation, wording: CalculatorWording): string {
-  const words = describeDisplay(calculation, wording);
-  return calculation.change ? `${calcStateOf(calculation).note}, ${words}` : words;
-}
-
-/** The one announcement that a key, or the removal of a row, leads to. */
-export function describeKey(
-  { calculation, refusal, deleted, event }: KeyOutcome,
-  wording: CalculatorWording
-): string {
-  const { format } = wording;
-  if (refusal) return inWords(refusal, format);
+/** The one announcement that a key leads to. */
+export function describeKey(key: CalculatorKey, outcome: StepOutcome, wording: Wording): string {
+  const { calculation, refusal, deleted, event } = outcome;
+  if (refusal) return inWords(refusal, wording.format);
   if (event === 'cleared') return 'cleared';
   if (deleted === '') return 'nothing to delete';
 
   const words = describeDisplay(calculation, wording);
-  if (event) return `${EVENT_WORDS[event]}, ${words}`;
-  if (!deleted) return words;
-  return `deleted ${deleted === '.' ? decimalMarkName(format) : inWords(deleted, format)}, ${words}`;
+  if (event) return BEFORE_NUMBER[event] + words;
+  if (deleted) return `deleted ${describeDeleted(deleted, wording)}, ${words}`;
+
+  const { note, error } = calcStateOf(calculation, wording.twoDecimals);
+  const hasNote = note && !error && !calculation.edit && KEYS_WITH_NOTE.includes(key);
+  return hasNote ? `${words}. ${inWords(note, wording.format)}` : words;
 }
 
-/** A row of the list: "row 9, plus 7.25". */
-export function describeRow(row: Row, index: number, format: NumberFormat): string {
-  return `row ${index + 1}, ${inWords(writeRow(row), format)}`;
+/** A digit or the point by itself. Undefined for any other key, or one that was not typed. */
+export function describeTyped(
+  key: CalculatorKey,
+  { format }: Wording,
+  outcome?: StepOutcome
+): string | undefined {
+  const { refusal, event, calculation } = outcome ?? {};
+  const wasTyped = !refusal && !calculation?.sum.failure && event !== 'errorTakenBack';
+  if (!wasTyped || !/^(\d|point)$/.test(key)) return undefined;
+  return (event ? BEFORE_NUMBER[event] : '') + (key === 'point' ? decimalMarkName(format) : key);
+}
+
+export function describeNotice(calculation: Calculation, wording: Wording): string {
+  const notice = writeNotice(calculation, wording.twoDecimals);
+  if (!notice) return describeDisplay(calculation, wording);
+  return inWords(notice, wording.format);
 }

@@ -1,10 +1,10 @@
-import type { Calculation, KeyOutcome } from '@/services/calculator';
+import type { Calculation, CalculatorKey, StepOutcome } from '@/services/calculator';
 import type { ConverterState } from '@/services/converter';
-import type { NumberFormat } from '@/services/numbers';
+import type { EntryKey } from '@/services/numbers';
 import type { RateSnapshot } from '@/services/rates';
 
-import type { Announcement } from './announcement';
-import { describeCalculation, describeKey, type CalculatorWording } from './calculatorWords';
+import type { Announcement, Wording } from './announcement';
+import { describeDisplay, describeKey, describeNotice, describeTyped } from './calculatorWords';
 import { describeAmount, describeConversion } from './converterWords';
 
 interface Conversion {
@@ -16,24 +16,42 @@ const atOnce = (words: string): Announcement => ({ words, timing: 'atOnce' });
 const inTurn = (words: string): Announcement => ({ words, timing: 'inTurn' });
 const onNextScreen = (words: string): Announcement => ({ words, timing: 'onNextScreen' });
 
-/** Everything that the app says, and when. */
+/** Every kind of announcement, and when it is made. */
 export const announcements = {
-  calculatorKey: (outcome: KeyOutcome, wording: CalculatorWording) =>
-    atOnce(describeKey(outcome, wording)),
-  /** After a recall, a bringing back or the start of a change, each of which moves the focus. */
-  calculation: (calculation: Calculation, wording: CalculatorWording) =>
-    onNextScreen(describeCalculation(calculation, wording)),
+  /** On the calculator or in the line editor. */
+  calculatorKey: (key: CalculatorKey, outcome: StepOutcome, wording: Wording): Announcement => ({
+    ...atOnce(describeKey(key, outcome, wording)),
+    voiceWords: describeTyped(key, wording, outcome),
+  }),
+  /** After a choice that leads back to the calculator. */
+  calculation: (calculation: Calculation, wording: Wording) =>
+    onNextScreen(describeDisplay(calculation, wording)),
+  /** After a paste or Bring back. */
+  notice: (calculation: Calculation, wording: Wording) =>
+    atOnce(describeNotice(calculation, wording)),
+  editorOpened: (place: string, calculation: Calculation, wording: Wording) =>
+    onNextScreen(`${place}, ${describeDisplay(calculation, wording)}`),
+  /** On coming back to the list. */
+  correction: (calculation: Calculation, wording: Wording) =>
+    onNextScreen(describeNotice(calculation, wording)),
   refusal: atOnce,
 
-  amountKey: ({ converter, snapshot }: Conversion, format: NumberFormat): Announcement => ({
-    ...atOnce(describeAmount(converter.amount, format)),
-    afterPause: describeConversion(converter, snapshot.rates, format),
+  amountKey: (
+    key: EntryKey,
+    { converter, snapshot }: Conversion,
+    wording: Wording
+  ): Announcement => ({
+    ...atOnce(describeAmount(converter.amount, wording)),
+    voiceWords: describeTyped(key, wording),
+    afterPause: describeConversion(converter, snapshot.rates, wording),
   }),
-  swap: ({ converter, snapshot }: Conversion, format: NumberFormat) =>
-    atOnce(describeConversion(converter, snapshot.rates, format)),
+  pastedAmount: ({ converter, snapshot }: Conversion, wording: Wording) =>
+    atOnce(`Pasted. ${describeConversion(converter, snapshot.rates, wording)}`),
+  swap: ({ converter, snapshot }: Conversion, wording: Wording) =>
+    atOnce(describeConversion(converter, snapshot.rates, wording)),
   /** On coming to the converter with an amount or a currency. */
-  conversion: ({ converter, snapshot }: Conversion, format: NumberFormat) =>
-    onNextScreen(describeConversion(converter, snapshot.rates, format)),
+  conversion: ({ converter, snapshot }: Conversion, wording: Wording) =>
+    onNextScreen(describeConversion(converter, snapshot.rates, wording)),
 
   settingValue: atOnce,
   voiceSample: () => atOnce('12 times 3 equals 36'),

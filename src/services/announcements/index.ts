@@ -1,2 +1,3 @@
-export type { Announcement } from './announcement';
+export type { Announcement, Wording } from './announcement';
 export { announcements } from './catalogue';
+export * from './labels';

@@ -1,5 +1,6 @@
 import { memoizeWeakly } from '@/services/cache';
 import {
+  attempt,
   carried,
   hasNumber,
   isBlank,
@@ -8,23 +9,32 @@ import {
   valueOfEntry,
   withTwoDecimals,
   writeEntry,
-  writeTwoDecimals,
   ZERO,
   type Entry,
   type Operator,
-  type WrittenNumber,
+  type Refusal,
 } from '@/services/numbers';
 
+import { completeLines } from './answer';
 import type { Calculation } from './calculation';
-import { changedRow, draftRow } from './changeRules';
-import { OPERATOR_SYMBOLS, writeExpression } from './expressionLine';
-import { countRows, withRow } from './rows';
-import { amountOf } from './totals';
+import { writeExpression, writeOperand } from './expression';
+import { NO_NUMBER } from './operandRules';
+import {
+  addsToTotal,
+  countNumbers,
+  isEmptySum,
+  lastTerm,
+  plainOperand,
+  unfinished,
+  type Line,
+  type Sum,
+} from './sum';
+import { totalOf, valueOfTerm } from './totals';
 
 /** What the screen reads. Its text is locale-free. */
 export interface CalcState {
   readonly expression: string;
-  /** A number, a lone sign or an error. A percentage that is being changed keeps its %. */
+  /** A number, a lone sign or an error. */
   readonly display: string;
   /** Whether the display is not the exact value, and so carries the ≈ mark. */
   readonly rounded: boolean;
@@ -39,85 +49,67 @@ export interface CalcState {
   readonly note: string | null;
 }
 
-function errorOf({ sum, change }: Calculation): string | null {
-  return change ? null : (sum.failure?.message ?? null);
-}
-
-const displayedEntry = memoizeWeakly(({ sum, change }: Calculation): Entry => {
-  const { terms, current, result } = sum;
-  const previous = terms.at(-1);
-  if (change) return draftRow(sum, change).operand.entry;
-  if (result) return carried(result);
-  if (current.percent) return carried(amountOf(current, previous));
-  if (!isBlank(current.entry)) return current.entry;
-  return previous ? carried(previous.accumulator) : typed('0');
+const displayedEntry = memoizeWeakly(({ lines, isFinished }: Sum): Entry => {
+  const last = lastTerm(lines);
+  if (isFinished) return carried(totalOf(lines.at(-1)!));
+  if (last.percent) return carried(valueOfTerm(last));
+  if (!isBlank(last.entry)) return last.entry;
+  return last.accumulator ? carried(last.accumulator) : typed('0');
 });
-
-/** The number on the display; null during an error, or where only a sign has been typed. */
-export function displayedNumber(calculation: Calculation): Entry | null {
-  const entry = displayedEntry(calculation);
-  return !errorOf(calculation) && hasNumber(entry) ? entry : null;
-}
 
 /** The displayed number as locale-free decimal text, at 20 digits or at two decimals. */
 export function copyTextOf(calculation: Calculation, twoDecimals: boolean): string | null {
-  const entry = displayedNumber(calculation);
-  if (!entry) return null;
+  const sum = calculation.edit ? unfinished(calculation.edit.lines) : calculation.sum;
+  const entry = displayedEntry(sum);
+  if (sum.failure || !hasNumber(entry)) return null;
   const value = valueOfEntry(entry);
   const fixed = twoDecimals && entry.kind === 'carried' ? withTwoDecimals(value) : null;
   return fixed ?? toDecimal(value).toString();
 }
 
-function pendingOperator({ sum, change }: Calculation): Operator | null {
-  if (change) return draftRow(sum, change).operator;
-  return sum.result || sum.failure ? null : (sum.terms.at(-1)?.operator ?? null);
+/** What = would give. A number that stands alone stays as it was typed. */
+export function numberToConvert({ sum }: Calculation): Entry | Refusal {
+  if (isEmptySum(sum)) return displayedEntry(sum);
+  const lines = completeLines(sum.lines);
+  if (lines.length === 0) return NO_NUMBER;
+  if (countNumbers(lines) === 1 && !lastTerm(lines).percent) return lastTerm(lines).entry;
+  return attempt<Entry | Refusal>(
+    () => carried(totalOf(lines.at(-1)!)),
+    (refusal) => ({ refusal })
+  );
 }
 
-function writeDisplay(calculation: Calculation, twoDecimals: boolean): WrittenNumber {
-  const error = errorOf(calculation);
-  if (error) return { text: error, rounded: false };
-  const { sum, change } = calculation;
-  const entry = displayedEntry(calculation);
-  if (change && draftRow(sum, change).operand.percent) {
-    const { text, rounded } = writeEntry(entry);
-    return { text: `${text}%`, rounded };
-  }
-  return twoDecimals && entry.kind === 'carried'
-    ? writeTwoDecimals(entry.value)
-    : writeEntry(entry);
+/** People often mean the total by these. Any other × is nearly always a quantity. */
+export function noteOnLine({ terms }: Line, twoDecimals: boolean): string | null {
+  const [first, ...rest] = terms;
+  const term = rest.find(({ operator, percent }) => operator === '/' || percent);
+  if (!term || !addsToTotal(first!)) return null;
+  const part = term === rest[0] ? first! : plainOperand(carried(term.accumulator!));
+  const verb = term.operator === '/' ? 'divided' : 'multiplied';
+  return `Only ${writeOperand(part, twoDecimals)} is ${verb}`;
 }
 
-function writeLine({ sum, change }: Calculation): string {
-  if (change) return writeExpression(withRow(sum, change.index, changedRow(sum, change)));
-  return writeExpression(sum) + (sum.result ? ' =' : '');
-}
-
-function noteOf({ sum, change }: Calculation): string | null {
-  if (change) return `Changing ${change.index + 1} of ${countRows(sum)}`;
-  if (sum.failure) return 'Backspace gets the sum back';
-  const last = sum.terms.at(-1);
-  if (sum.result || !last?.waiting) return null;
-  return `${OPERATOR_SYMBOLS[last.operator]} takes only the last part. For the total, press = first`;
-}
-
-function deriveState(calculation: Calculation, twoDecimals: boolean): CalcState {
-  const { sum, change } = calculation;
-  const { text, rounded } = writeDisplay(calculation, twoDecimals);
+function deriveState({ sum, notice }: Calculation, twoDecimals: boolean): CalcState {
+  const { lines, isFinished, failure } = sum;
+  const last = lastTerm(lines);
+  const pendingOp = isFinished || failure || !last.accumulator ? null : last.operator;
+  const { text, rounded } = failure
+    ? { text: failure.message, rounded: false }
+    : writeEntry(displayedEntry(sum), twoDecimals);
   return {
-    expression: writeLine(calculation),
+    expression: writeExpression(lines, twoDecimals) + (isFinished ? ' =' : ''),
     display: text,
     rounded,
-    pendingOp: pendingOperator(calculation),
-    isOperatorWaiting: !change && sum.terms.length > 0 && isBlank(sum.current.entry),
+    pendingOp,
+    isOperatorWaiting: pendingOp !== null && isBlank(last.entry),
     get accumulator() {
-      const value = change
-        ? sum.terms[change.index - 1]?.accumulator
-        : (sum.result ?? sum.terms.at(-1)?.accumulator);
-      return toDecimal(value ?? ZERO).toString();
+      return toDecimal(isFinished ? totalOf(lines.at(-1)!) : (last.accumulator ?? ZERO)).toString();
     },
-    justEvaluated: sum.result !== null && !sum.failure && !change,
-    error: errorOf(calculation),
-    note: noteOf(calculation),
+    justEvaluated: isFinished && !failure,
+    error: failure?.message ?? null,
+    note: failure
+      ? 'Backspace gets the sum back'
+      : (noteOnLine(lines.at(-1)!, twoDecimals) ?? (notice?.isOnDisplay ? notice.words : null)),
   };
 }
 

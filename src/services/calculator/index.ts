@@ -1,9 +1,18 @@
+export { completeLines, type SumToSave } from './answer';
 export * from './calcState';
 export * from './calculation';
-export type { Change } from './changeRules';
-export * from './expressionLine';
-export { pressSumKey, type FinishedSum } from './keyRules';
-export { NO_NUMBER } from './operandRules';
-export { countRows, rowsOf, writeRow, type Row, type TotalledRow } from './rows';
+export { TOO_MANY_NUMBERS } from './corrections';
+export * from './expression';
+export { pressSumKey } from './keyRules';
+export {
+  awaitsFirstKey,
+  EDIT_STAGES,
+  losesPart,
+  rewritten,
+  type EditorKey,
+  type LineEdit,
+} from './lineEdit';
+export * from './listing';
+export * from './listSteps';
 export * from './sum';
-export { workOutSum } from './totals';
+export { totalOf, withLines, withTerm } from './totals';

@@ -1,21 +1,21 @@
-// What each key does to a sum.
+// What each key does to a sum, on the calculator and in the line editor.
 import {
   attempt,
   carried,
   hasNumber,
   isBlank,
+  isOperator,
   LONE_SIGN,
   typed,
   type Digit,
-  type ExactValue,
   type Operator,
   type Refusal,
 } from '@/services/numbers';
 
-import { OPERATOR_SYMBOLS, writeExpression } from './expressionLine';
+import { completeLines, finish, waitsAfterEquals, type SumToSave } from './answer';
+import { OPERATOR_SYMBOLS, writeOperand } from './expression';
 import {
-  deleteFrom,
-  finishNumber,
+  afterDeleting,
   isDeletingKey,
   withDigit,
   withPercent,
@@ -23,130 +23,129 @@ import {
 } from './operandRules';
 import {
   BLANK_OPERAND,
+  countNumbers,
   EMPTY_SUM,
-  inProgress,
   isAdditive,
+  isShareOfTotal,
+  lastTerm,
   MAX_NUMBERS,
-  operandOf,
+  MAX_NUMBERS_TO_END_LINE,
   plainOperand,
+  unfinished,
+  withLastOperand,
+  withoutLastTerm,
   type CalculatorKey,
+  type Line,
+  type Operand,
   type Sum,
-  type Term,
-  type WrittenTerm,
 } from './sum';
-import { totalWith, workOutSum, workOutTerm } from './totals';
+import { totalOf, valueOfTerm, withTerm } from './totals';
 
-export interface FinishedSum {
-  readonly expression: string;
-  readonly value: ExactValue;
+/** What a step did that cannot be read from the state it left. */
+export interface StepReport extends Partial<Refusal> {
+  /** Oldest first. */
+  readonly toSave?: readonly SumToSave[];
+  /** What a backspace took: a whole number, or one symbol. Empty for nothing. */
+  readonly deleted?: Operand | string;
+  readonly event?: 'cleared' | 'errorTakenBack' | 'newSum' | 'percentOf';
 }
 
-/** What a key did that cannot be read from the state it left. */
-export interface KeyReport extends Partial<Refusal> {
-  /** Set when the key completed a sum that belongs in the history. */
-  readonly finished?: FinishedSum;
-  /** What a backspace or a removal took from the line, as it was written; empty for nothing. */
-  readonly deleted?: string;
-  readonly event?: 'cleared' | 'errorTakenBack' | 'changed' | 'changeCancelled';
-}
-
-export interface SumOutcome extends KeyReport {
+export interface SumOutcome extends StepReport {
   readonly sum: Sum;
-  /** The key put another sum in the place of the one it was given. */
-  readonly replaces?: boolean;
+  /** Set where Bring back should undo the step. A sum that is `dropped` has left the calculator. */
+  readonly oldSum?: 'dropped' | 'altered';
 }
 
-const LINE_FULL: Refusal = { refusal: `${MAX_NUMBERS} numbers is the limit. Press = first` };
+/** From this many numbers on, a sum is too much work to lose to a slip. */
+export const LONG_SUM_NUMBERS = 3;
 
-function carryResult(sum: Sum): Sum {
-  return sum.result ? inProgress([], plainOperand(carried(sum.result))) : sum;
+const LINE_FULL: Refusal = { refusal: 'The sum is full. Press = first' };
+const DIGIT_AFTER_SHARE: Refusal = { refusal: 'Press an operator or = first' };
+
+/** Throws where a percentage stands for an amount that is out of range. */
+export function withOperand(sum: Sum, operand: Operand | Refusal): SumOutcome {
+  if ('refusal' in operand) return { sum, ...operand };
+  const lines = withLastOperand(sum.lines, operand);
+  if (operand.percent) valueOfTerm(lastTerm(lines));
+  return { sum: unfinished(lines) };
 }
 
-function reopenLastTerm(terms: readonly Term[]): Sum {
-  const last = terms.at(-1);
-  return last ? inProgress(terms.slice(0, -1), operandOf(last)) : EMPTY_SUM;
+function waitingOn(operator: Operator, lines: readonly Line[], followsEquals = false): Sum {
+  return unfinished(withTerm(lines, { ...BLANK_OPERAND, operator }, followsEquals));
 }
 
-function withTerm(terms: readonly Term[], term: WrittenTerm): Sum {
-  return inProgress([...terms, workOutTerm(term, terms.at(-1))], BLANK_OPERAND);
+function sumOfAnswer(lines: readonly Line[]): Sum {
+  return withOperand(EMPTY_SUM, plainOperand(carried(totalOf(lines.at(-1)!)))).sum;
 }
 
-function typeDigit(sum: Sum, key: Digit | 'point'): SumOutcome {
-  const { terms, current } = sum.result ? EMPTY_SUM : sum;
-  const edited = withDigit(current, key);
-  if ('refusal' in edited) return { sum, ...edited };
-  return { sum: inProgress(terms, edited), replaces: sum.result !== null };
-}
-
-function takeBack({ terms, current, result }: Sum, key: DeletingKey): SumOutcome {
-  if (result) return { sum: inProgress(terms, current), deleted: '=' };
-  const last = terms.at(-1);
-  if (last && isBlank(current.entry)) {
-    return { sum: reopenLastTerm(terms), deleted: OPERATOR_SYMBOLS[last.operator] };
-  }
-  const { left, deleted } = deleteFrom(current, key);
-  return { sum: inProgress(terms, left), deleted };
-}
-
-function applyPercent(sum: Sum): SumOutcome {
-  const { terms, current } = carryResult(sum);
-  const percentage = withPercent(current);
-  if ('refusal' in percentage) return { sum, ...percentage };
-  return { sum: workOutSum({ terms, current: percentage }, terms) };
-}
-
-/** The = key. Throws where the sum has no answer. */
-export function evaluate(sum: Sum): SumOutcome {
-  if (sum.result) return { sum };
-  const { terms, current } = hasNumber(sum.current.entry) ? sum : reopenLastTerm(sum.terms);
-  if (!hasNumber(current.entry)) return { sum: EMPTY_SUM };
-
-  const last = finishNumber(current);
-  const result = totalWith(last, terms.at(-1));
-  const evaluated = { ...inProgress(terms, last), result };
-  if (terms.length === 0 && !last.percent) return { sum: evaluated };
-  return { sum: evaluated, finished: { expression: writeExpression(evaluated), value: result } };
+// = is next to +, so someone adding up a receipt may not know that they have finished it.
+function asNewSum(finished: Sum, outcome: SumOutcome): SumOutcome {
+  const isLong = countNumbers(finished.lines) >= LONG_SUM_NUMBERS;
+  return { ...outcome, oldSum: 'dropped', event: isLong ? 'newSum' : undefined };
 }
 
 function applyOperator(sum: Sum, operator: Operator): SumOutcome {
-  const { terms, current } = carryResult(sum);
-  const previous = terms.at(-1);
-
-  if (!hasNumber(current.entry)) {
-    const isSign = operator === '-' && !(previous && isAdditive(previous.operator));
-    if (isSign) return { sum: inProgress(terms, plainOperand(LONE_SIGN)) };
-    const term = previous ?? plainOperand(typed('0'));
-    return { sum: withTerm(terms.slice(0, -1), { ...term, operator }) };
+  const last = lastTerm(sum.lines);
+  if (!hasNumber(last.entry)) {
+    const isSign = operator === '-' && (!last.accumulator || !isAdditive(last.operator));
+    if (isSign) return withOperand(sum, plainOperand(LONE_SIGN));
+    if (!last.accumulator) {
+      return applyOperator(withOperand(sum, plainOperand(typed('0'))).sum, operator);
+    }
   }
 
-  if (terms.length + 1 < MAX_NUMBERS) {
-    return { sum: withTerm(terms, { ...finishNumber(current), operator }) };
+  // An operator that has no number yet is left out here, and so is replaced.
+  const lines = completeLines(sum.lines);
+  const count = countNumbers(lines);
+  if (count >= MAX_NUMBERS && (sum.isFinished || isAdditive(operator))) {
+    return {
+      ...(!sum.isFinished && finish(sum.lines)),
+      sum: waitingOn(operator, sumOfAnswer(lines).lines, true),
+      oldSum: 'altered',
+      event: 'newSum',
+    };
   }
-  // Carrying on with × or ÷ would silently take the total in place of the last product.
-  if (!isAdditive(operator)) return { sum, ...LINE_FULL };
-  const evaluated = evaluate(sum);
-  return { ...evaluated, ...applyOperator(evaluated.sum, operator) };
+  if (count >= MAX_NUMBERS_TO_END_LINE) return { sum, ...LINE_FULL };
+  return { sum: waitingOn(operator, lines, sum.isFinished || waitsAfterEquals(sum.lines)) };
+}
+
+function typeDigit(sum: Sum, key: Digit | 'point'): SumOutcome {
+  if (sum.isFinished) return asNewSum(sum, typeDigit(EMPTY_SUM, key));
+  const last = lastTerm(sum.lines);
+  if (!last.percent) return withOperand(sum, withDigit(last, key));
+  if (isShareOfTotal(last)) return { sum, ...DIGIT_AFTER_SHARE };
+
+  const times = applyOperator(sum, '*');
+  return times.refusal ? times : { ...typeDigit(times.sum, key), event: 'percentOf' };
+}
+
+function applyPercent(sum: Sum): SumOutcome {
+  if (sum.isFinished) return asNewSum(sum, applyPercent(sumOfAnswer(sum.lines)));
+  return withOperand(sum, withPercent(lastTerm(sum.lines)));
+}
+
+function takeBack(sum: Sum, key: DeletingKey): SumOutcome {
+  const { lines, isFinished } = sum;
+  if (isFinished) return { sum: unfinished(lines), deleted: '=' };
+
+  const last = lastTerm(lines);
+  if (last.accumulator && isBlank(last.entry)) {
+    const deleted = OPERATOR_SYMBOLS[last.operator];
+    if (waitsAfterEquals(lines)) return { ...finish(lines), deleted };
+    return { sum: unfinished(withoutLastTerm(lines)), deleted };
+  }
+  const left = afterDeleting(last, key);
+  const goesWhole = isBlank(left.entry) && hasNumber(last.entry);
+  return { ...withOperand(sum, left), deleted: goesWhole ? last : writeOperand(last).slice(-1) };
 }
 
 function applyKey(sum: Sum, key: CalculatorKey): SumOutcome {
-  switch (key) {
-    case '+':
-    case '-':
-    case '*':
-    case '/':
-      return applyOperator(sum, key);
-    case '%':
-      return applyPercent(sum);
-    case '=':
-      return evaluate(sum);
-    case 'clear':
-      return { sum: EMPTY_SUM, replaces: true, event: 'cleared' };
-    case 'backspace':
-    case 'clearEntry':
-      return takeBack(sum, key);
-    default:
-      return typeDigit(sum, key);
-  }
+  if (isOperator(key)) return applyOperator(sum, key);
+  if (isDeletingKey(key)) return takeBack(sum, key);
+  if (key === '%') return applyPercent(sum);
+  if (key === '=') return sum.isFinished ? { sum } : finish(sum.lines);
+  if (key === 'clear') return { sum: EMPTY_SUM, oldSum: 'dropped', event: 'cleared' };
+  return typeDigit(sum, key);
 }
 
 export function pressSumKey(sum: Sum, key: CalculatorKey): SumOutcome {
@@ -160,5 +159,5 @@ export function pressSumKey(sum: Sum, key: CalculatorKey): SumOutcome {
     return { sum: { ...sum, failure: null }, event: 'errorTakenBack' };
   }
   // Never a refusal: at the least, the key has cleared the error.
-  return { ...applyKey(EMPTY_SUM, key), refusal: undefined, replaces: true };
+  return { ...applyKey(EMPTY_SUM, key), refusal: undefined, oldSum: 'dropped' };
 }

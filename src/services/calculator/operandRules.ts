@@ -1,19 +1,15 @@
-// What keys do to one number, whether it ends the sum or is a row being changed.
+// What keys do to the number being typed.
 import {
-  carried,
   editEntry,
-  EMPTY_ENTRY,
   hasNumber,
   isLoneSign,
   negated,
   withoutLastCharacter,
   withoutTrailingPoint,
   type Digit,
-  type ExactValue,
   type Refusal,
 } from '@/services/numbers';
 
-import { writeOperand } from './expressionLine';
 import { BLANK_OPERAND, plainOperand, type CalculatorKey, type Operand } from './sum';
 
 export type DeletingKey = 'backspace' | 'clearEntry';
@@ -25,33 +21,22 @@ export function isDeletingKey(key: CalculatorKey): key is DeletingKey {
   return key === 'backspace' || key === 'clearEntry';
 }
 
-export function finishNumber({ entry, percent }: Operand): Operand {
-  return { entry: withoutTrailingPoint(entry), percent };
-}
-
-export function withDigit({ entry, percent }: Operand, key: Digit | 'point'): Operand | Refusal {
-  const edited = editEntry(percent ? EMPTY_ENTRY : entry, key);
+export function withDigit({ entry }: Operand, key: Digit | 'point'): Operand | Refusal {
+  const edited = editEntry(entry, key);
   return 'refusal' in edited ? edited : plainOperand(edited);
 }
 
 export function withPercent({ entry, percent }: Operand): Operand | Refusal {
   if (!hasNumber(entry)) return NO_NUMBER;
-  return percent ? SECOND_PERCENT : finishNumber({ entry, percent: true });
+  return percent ? SECOND_PERCENT : { entry: withoutTrailingPoint(entry), percent: true };
 }
 
-/** A value from the history in the operand's place. A lone sign is kept. */
-export function withRecalled({ entry }: Operand, value: ExactValue): Operand {
-  return plainOperand(isLoneSign(entry) ? negated(carried(value)) : carried(value));
+/** A recalled or pasted number in the operand's place. A lone sign is kept. */
+export function withRecalled({ entry }: Operand, recalled: Operand): Operand {
+  return isLoneSign(entry) ? { ...recalled, entry: negated(recalled.entry) } : recalled;
 }
 
-/** What is left of the operand, and what went from the line. */
-export function deleteFrom(operand: Operand, key: DeletingKey): { left: Operand; deleted: string } {
-  const { entry, percent } = operand;
-  const written = writeOperand(operand);
-  const goesWhole = entry.kind === 'typed' ? key === 'clearEntry' : !percent;
-  if (goesWhole) return { left: BLANK_OPERAND, deleted: written };
-  return {
-    left: plainOperand(percent ? entry : withoutLastCharacter(entry)),
-    deleted: written.slice(-1),
-  };
+export function afterDeleting({ entry, percent }: Operand, key: DeletingKey): Operand {
+  if (key === 'clearEntry' && entry.kind === 'typed') return BLANK_OPERAND;
+  return plainOperand(percent ? entry : withoutLastCharacter(entry));
 }

@@ -1,4 +1,5 @@
 // The school order, one number at a time. Each function throws where there is no answer.
+import { memoizeWeakly } from '@/services/cache';
 import {
   operate,
   valueOfEntry,
@@ -8,70 +9,72 @@ import {
 } from '@/services/numbers';
 
 import {
-  closesTotal,
-  inProgress,
+  addsToTotal,
   isAdditive,
   isShareOfTotal,
-  type Operand,
-  type Sum,
+  lastTerm,
+  type Line,
   type Term,
-  type WrittenSum,
+  type WrittenLine,
   type WrittenTerm,
 } from './sum';
 
-type Working = Pick<Term, 'accumulator' | 'waiting'>;
-
 const HUNDRED = valueOfText('100');
 
-/** What an operand stands for. */
-export function amountOf(operand: Operand, previous: Term | undefined): ExactValue {
-  const value = valueOfEntry(operand.entry);
-  if (!operand.percent) return value;
+/** What a term's number stands for, once any % has been applied. */
+export const valueOfTerm = memoizeWeakly((term: Term): ExactValue => {
+  const value = valueOfEntry(term.entry);
+  if (!term.percent) return value;
   const share = operate(value, '/', HUNDRED);
-  return withinLimits(
-    previous && isShareOfTotal(operand, previous)
-      ? operate(previous.accumulator, '*', share)
-      : share
-  );
-}
+  return withinLimits(isShareOfTotal(term) ? operate(term.accumulator!, '*', share) : share);
+});
 
-function productWith(operand: Operand, previous: Term | undefined): Working {
-  const amount = amountOf(operand, previous);
-  if (!previous) return { accumulator: amount, waiting: null };
-  const { accumulator, operator, waiting } = previous;
-  return isAdditive(operator)
-    ? { accumulator: amount, waiting: { total: accumulator, operator } }
-    : { accumulator: withinLimits(operate(accumulator, operator, amount)), waiting };
-}
+/** What a line comes to by itself. For one that takes the total, that is the new total. */
+export const amountOf = memoizeWeakly(({ terms }: Line): ExactValue => {
+  const last = terms.at(-1)!;
+  if (isAdditive(last.operator)) return valueOfTerm(last);
+  return withinLimits(operate(last.accumulator!, last.operator, valueOfTerm(last)));
+});
 
-function totalOf({ accumulator, waiting }: Working): ExactValue {
-  return waiting
-    ? withinLimits(operate(waiting.total, waiting.operator, accumulator))
-    : accumulator;
-}
+/** The total down to the end of a line. */
+export const totalOf = memoizeWeakly((line: Line): ExactValue => {
+  const first = line.terms[0]!;
+  if (!addsToTotal(first)) return amountOf(line);
+  return withinLimits(operate(first.accumulator!, first.operator, amountOf(line)));
+});
 
-export function totalWith(operand: Operand, previous: Term | undefined): ExactValue {
-  return totalOf(productWith(operand, previous));
-}
-
-export function workOutTerm(written: WrittenTerm, previous: Term | undefined): Term {
-  const { entry, percent, operator } = written;
-  const product = productWith(written, previous);
-  // Brackets that the line no longer shows must not come back with a later change.
-  const bracketed = written.bracketed === true && !isAdditive(operator) && product.waiting !== null;
-  const working = closesTotal(written, previous)
-    ? { accumulator: totalOf(product), waiting: null }
-    : product;
-  return { entry, percent, operator, bracketed, ...working };
-}
-
-/** The unfinished sum that is written. `known` are first terms whose working still holds. */
-export function workOutSum({ terms, current }: WrittenSum, known: readonly Term[] = []): Sum {
-  let worked = known;
-  for (const term of terms.slice(known.length)) {
-    worked = [...worked, workOutTerm(term, worked.at(-1))];
+/** The lines with one more term. This is the one place that decides where a line starts. */
+export function withTerm(
+  lines: readonly Line[],
+  { operator, entry, percent }: WrittenTerm,
+  followsEquals = false
+): Line[] {
+  const line = lines.at(-1);
+  const termOn = (accumulator: ExactValue | null): Term => ({
+    operator,
+    entry,
+    percent,
+    accumulator,
+  });
+  if (!line) return [{ terms: [termOn(null)], followsEquals: false }];
+  if (followsEquals || isAdditive(operator) || isShareOfTotal(lastTerm(lines))) {
+    return [...lines, { terms: [termOn(totalOf(line))], followsEquals }];
   }
-  // The display is about to show this amount, so one that is out of range must fail here.
-  amountOf(current, worked.at(-1));
-  return inProgress(worked, current);
+  return [...lines.slice(0, -1), { ...line, terms: [...line.terms, termOn(amountOf(line))] }];
+}
+
+/** Works out written lines below known ones. A × or ÷ that took the total still does. */
+export function withLines(
+  known: readonly Line[],
+  written: readonly WrittenLine[]
+): readonly Line[] {
+  let lines = known;
+  for (const { terms, followsEquals } of written) {
+    const takesTotal = lines.length > 0 && !isAdditive(terms[0]!.operator);
+    const closesTotal = followsEquals || (takesTotal && !isShareOfTotal(lastTerm(lines)));
+    terms.forEach((term, index) => (lines = withTerm(lines, term, index === 0 && closesTotal)));
+  }
+  // The display is about to show this value, so one that is out of range must fail here.
+  if (lines.length > 0) valueOfTerm(lastTerm(lines));
+  return lines;
 }

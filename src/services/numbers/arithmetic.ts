@@ -1,9 +1,20 @@
 import type { Fraction } from 'fraction.js';
 
-import { Decimal20, divideOut, powerOfTen, standInFor, type ExactValue } from './exactValue';
+import {
+  Decimal20,
+  divideOut,
+  powerOfTen,
+  standInFor,
+  valueOfText,
+  type ExactValue,
+} from './exactValue';
 
 export const OPERATORS = ['+', '-', '*', '/'] as const;
 export type Operator = (typeof OPERATORS)[number];
+
+export function isOperator(key: string): key is Operator {
+  return OPERATORS.includes(key as Operator);
+}
 
 /** A sum with no answer that can be shown. Its message is written for the user. */
 class ArithmeticError extends Error {}
@@ -54,6 +65,19 @@ export function withinLimits(value: ExactValue): ExactValue {
   const problem = rangeProblem(kept.fraction);
   if (problem) throw new ArithmeticError(problem);
   return kept;
+}
+
+/** Reads decimal text of any length, with or without an exponent, within the calculator's limits. */
+export function valueOfLongText(text: string): ExactValue {
+  const decimal = new Decimal64(text);
+  // Judged before the digits are written out, of which an exponent can ask for billions.
+  const isZero = !/^[^e]*[1-9]/.test(text);
+  if (!decimal.abs().lt(UPPER_LIMIT.toString())) throw new ArithmeticError(TOO_LARGE);
+  if (!isZero && decimal.abs().lt(`1e-${MAX_FRACTION_DIGITS}`))
+    throw new ArithmeticError(TOO_SMALL);
+  const isTooLong = decimal.sd() > MAX_FRACTION_DIGITS;
+  const kept = isTooLong ? decimal.toSignificantDigits() : decimal;
+  return withinLimits(valueOfText(kept.toFixed(), isTooLong));
 }
 
 /** Rounds once, from the exact value, with halves away from zero. */

@@ -1,4 +1,4 @@
-import { rangeProblem } from './arithmetic';
+import { attempt, rangeProblem, valueOfLongText } from './arithmetic';
 import {
   Decimal20,
   divideOut,
@@ -8,7 +8,7 @@ import {
   ZERO,
   type ExactValue,
 } from './exactValue';
-import { withTrueMinus, writeValue, type WrittenNumber } from './written';
+import { withTrueMinus, withTwoDecimals, writeResult, type WrittenNumber } from './written';
 
 export const DIGITS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9'] as const;
 export type Digit = (typeof DIGITS)[number];
@@ -27,8 +27,8 @@ export interface Refusal {
 }
 
 const MAX_DIGITS = 15;
-const TOO_MANY_DIGITS: Refusal = { refusal: `${MAX_DIGITS} digits is the limit` };
-const SECOND_POINT: Refusal = { refusal: 'Already has a decimal mark' };
+export const TOO_MANY_DIGITS: Refusal = { refusal: `${MAX_DIGITS} digits is the limit` };
+export const SECOND_POINT: Refusal = { refusal: 'Already has a decimal mark' };
 
 export function typed(text: string): Entry {
   return { kind: 'typed', text };
@@ -47,6 +47,15 @@ function countDigits(text: string): number {
 
 export function isTypable(text: string): boolean {
   return /^-?((0|[1-9]\d*)(\.\d*)?)?$/.test(text) && countDigits(text) <= MAX_DIGITS;
+}
+
+/** Locale-free decimal text as if it had been typed or, where it could not have been, recalled. */
+export function entryOfText(text: string): Entry | Refusal {
+  if (isTypable(text)) return typed(text);
+  return attempt<Entry | Refusal>(
+    () => carried(valueOfLongText(text)),
+    (refusal) => ({ refusal })
+  );
 }
 
 export function isBlank(entry: Entry): boolean {
@@ -89,7 +98,7 @@ export function editEntry(entry: Entry, key: EntryKey): Entry | Refusal {
 }
 
 export function withoutTrailingPoint(entry: Entry): Entry {
-  return entry.kind === 'typed' ? typed(entry.text.replace(/\.$/, '')) : entry;
+  return entry.kind === 'typed' && entry.text.endsWith('.') ? withoutLastCharacter(entry) : entry;
 }
 
 export function valueOfEntry(entry: Entry): ExactValue {
@@ -97,20 +106,23 @@ export function valueOfEntry(entry: Entry): ExactValue {
   return hasNumber(entry) ? valueOfText(entry.text) : ZERO;
 }
 
-/** A blank entry is written as 0. */
-export function writeEntry(entry: Entry): WrittenNumber {
+/** A blank entry is written as 0. Two decimals never changes a number that is being typed. */
+export function writeEntry(entry: Entry, twoDecimals = false): WrittenNumber {
   if (entry.kind === 'typed') return { text: withTrueMinus(entry.text || '0'), rounded: false };
-  return entry.typedAs ? writeEntry(typed(entry.typedAs)) : writeValue(entry.value);
+  const { value, typedAs } = entry;
+  const isFixed = twoDecimals && withTwoDecimals(value) !== null;
+  return typedAs && !isFixed ? writeEntry(typed(typedAs)) : writeResult(value, twoDecimals);
 }
 
 const Decimal20Down = Decimal20.clone({ rounding: Decimal20.ROUND_DOWN });
 
 function atTwentyDigits(value: ExactValue): ExactValue {
   const nearest = standInFor(value, toDecimal(value));
-  // Just under 1e100, the nearest is out of range and could not be read back from storage.
-  return rangeProblem(nearest.fraction)
-    ? standInFor(value, divideOut(value.fraction, Decimal20Down))
-    : nearest;
+  // Just under 1e100, the nearest is out of range and could not be read back from storage. Just
+  // under half a cent, it would show another cent than the calculator does.
+  const overshoots =
+    rangeProblem(nearest.fraction) || withTwoDecimals(nearest) !== withTwoDecimals(value);
+  return overshoots ? standInFor(value, divideOut(value.fraction, Decimal20Down)) : nearest;
 }
 
 /** The entry as another screen receives it: whole, at 20 digits, and looking the same. */

@@ -18,7 +18,7 @@ export function inWords(text: string, format: NumberFormat): string {
     .replace(/(\d)\.(?!\d)/g, `$1 ${decimalMarkName(format)}`)
     .replace(/(\d)e(?=[−\d])/g, '$1 times 10 to the power ')
     .replace(/[+−×÷%=≈()]/g, (symbol) => ` ${WORDS[symbol]} `)
-    .replace(/ +/g, ' ')
+    .replace(/ +(?=[ ,])/g, '')
     .trim();
   return localise(spelled, format);
 }

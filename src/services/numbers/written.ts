@@ -2,7 +2,8 @@ import type { Decimal } from 'decimal.js';
 
 import { memoizeWeakly } from '@/services/cache';
 
-import { Decimal20, standInFor, toDecimal, type ExactValue } from './exactValue';
+import { toFixedText } from './arithmetic';
+import { Decimal20, powerOfTen, standInFor, toDecimal, type ExactValue } from './exactValue';
 
 export const MINUS = '−';
 export const ABOUT = '≈';
@@ -16,6 +17,7 @@ export interface WrittenNumber {
 const SHOWN_DIGITS = 12;
 export const SCIENTIFIC_FROM_EXPONENT = 15;
 const SCIENTIFIC_BELOW_EXPONENT = -6;
+const TWO_DECIMALS_BELOW = powerOfTen(SHOWN_DIGITS - 2);
 
 export function withTrueMinus(text: string): string {
   return text.replace(/-/g, MINUS);
@@ -26,32 +28,37 @@ function differsFrom(value: ExactValue, shown: Decimal): boolean {
   return !shown.eq(toDecimal(value)) || standInFor(value, shown).approximate;
 }
 
-function writeDigits(value: ExactValue, digits: number): WrittenNumber {
+function writeDigits(value: ExactValue, digits: number, scientificFrom: number): WrittenNumber {
   const shown = toDecimal(value).toSignificantDigits(digits);
-  const isScientific = shown.e >= SCIENTIFIC_FROM_EXPONENT || shown.e < SCIENTIFIC_BELOW_EXPONENT;
+  const isScientific = shown.e >= scientificFrom || shown.e < SCIENTIFIC_BELOW_EXPONENT;
   return {
     text: withTrueMinus(isScientific ? shown.toExponential().replace('+', '') : shown.toFixed()),
     rounded: differsFrom(value, shown),
   };
 }
 
-export const writeValue = memoizeWeakly((value: ExactValue) => writeDigits(value, SHOWN_DIGITS));
+export const writeValue = memoizeWeakly((value: ExactValue) =>
+  writeDigits(value, SHOWN_DIGITS, SCIENTIFIC_FROM_EXPONENT)
+);
 
-/** At all 20 digits. */
+/** At all 20 digits, and without an exponent for as long as those reach. */
 export function writeInFull(value: ExactValue): WrittenNumber {
-  return writeDigits(value, Decimal20.precision);
+  return writeDigits(value, Decimal20.precision, Decimal20.precision);
 }
 
 /** Decimal text such as `-19.50`; null where two decimals would hide the value or not fit. */
 export function withTwoDecimals(value: ExactValue): string | null {
-  const decimal = toDecimal(value);
-  return decimal.e >= -2 && decimal.e < SHOWN_DIGITS - 2 ? decimal.toFixed(2) : null;
+  const { n, d } = value.fraction;
+  const isInRange = n === 0n || (n * 100n >= d && n < d * TWO_DECIMALS_BELOW);
+  return isInRange ? toFixedText(value, 2) : null;
 }
 
-export function writeTwoDecimals(value: ExactValue): WrittenNumber {
-  const text = withTwoDecimals(value);
+/** A result, an amount or a total, as the Two decimals setting has it. */
+export function writeResult(value: ExactValue, twoDecimals: boolean): WrittenNumber {
+  const text = twoDecimals ? withTwoDecimals(value) : null;
   if (text === null) return writeValue(value);
-  return { text: withTrueMinus(text), rounded: differsFrom(value, new Decimal20(text)) };
+  const { n, d } = value.fraction;
+  return { text: withTrueMinus(text), rounded: value.approximate || (n * 100n) % d !== 0n };
 }
 
 export function withRoundingMark({ text, rounded }: WrittenNumber): string {

@@ -2,119 +2,128 @@ import { z } from 'zod/v3';
 
 import { memoizeWeakly } from '@/services/cache';
 import {
-  countRows,
+  completeLines,
+  countNumbers,
+  EDIT_STAGES,
   EMPTY_SUM,
   isAdditive,
   isEmptySum,
-  MAX_NUMBERS,
+  MAX_NUMBERS_TO_END_LINE,
   pressSumKey,
-  workOutSum,
+  rewritten,
+  unfinished,
+  withLines,
   type Calculation,
-  type Change,
-  type Operand,
+  type LineEdit,
   type Sum,
-  type Term,
-  type WrittenTerm,
+  type WrittenLine,
 } from '@/services/calculator';
-import { attempt, hasNumber, OPERATORS } from '@/services/numbers';
+import { attempt, DIGITS, hasNumber, OPERATORS } from '@/services/numbers';
 
+import { upgradeCalculation } from './calculationUpgrade';
 import { encodeEntry, entrySchema } from './storedEntry';
 import type { StoredItem } from './storedItem';
 
-const operatorSchema = z.enum(OPERATORS);
-const operandFields = z.object({ entry: entrySchema, percent: z.boolean() });
-const operandSchema = operandFields.refine(({ entry, percent }) => !percent || hasNumber(entry));
+const termSchema = z
+  .object({ operator: z.enum(OPERATORS), entry: entrySchema, percent: z.boolean().default(false) })
+  .refine(({ entry, percent }) => !percent || hasNumber(entry));
 
-const termSchema = operandFields
-  .extend({ operator: operatorSchema, bracketed: z.boolean().optional() })
-  .refine(({ entry }) => hasNumber(entry));
+const lineSchema = z.object({
+  terms: z
+    .array(termSchema)
+    .min(1)
+    .refine((terms) => !terms.slice(1).some(({ operator }) => isAdditive(operator))),
+  followsEquals: z.boolean().default(false),
+});
+
+function couldBeTyped(lines: readonly WrittenLine[]): boolean {
+  const finishedTerms = lines.flatMap(({ terms }) => terms).slice(0, -1);
+  const hasEveryNumber = finishedTerms.every(({ entry }) => hasNumber(entry));
+  return hasEveryNumber && countNumbers(lines) <= MAX_NUMBERS_TO_END_LINE;
+}
+
+// Piped, since a plain refinement would also be given lines that have already failed.
+const linesSchema = z.array(lineSchema).min(1).pipe(z.custom<WrittenLine[]>(couldBeTyped));
 
 const sumSchema = z.object({
-  terms: z.array(termSchema).max(MAX_NUMBERS - 1),
-  current: operandSchema,
-  evaluated: z.boolean().catch(false),
+  lines: linesSchema,
+  finished: z.boolean().catch(false),
   failedKey: z
-    .enum([...OPERATORS, '%', '='])
+    .enum([...OPERATORS, ...DIGITS, 'point', '%', '='])
     .nullable()
     .catch(null),
 });
 
-const changeSchema = z.object({
-  index: z.number().int().nonnegative(),
-  operator: operatorSchema.nullable(),
-  operand: operandSchema.nullable(),
+const countSchema = z.number().int().nonnegative();
+const editSchema = z.object({
+  index: countSchema,
+  replaces: countSchema,
+  lines: linesSchema,
+  stage: z.enum(EDIT_STAGES),
 });
 
-// Beside the sum's own fields. Each is read by itself, so that damage to one spares the others.
-const extrasSchema = z.object({ change: z.unknown(), kept: z.unknown() }).catch({});
+// Each is read by itself, so that damage to one spares the others.
+const partsSchema = z.object({ sum: z.unknown(), kept: z.unknown(), edit: z.unknown() }).catch({});
 
-/** Version 1 ran from left to right, so every × or ÷ took the total. A percentage still does. */
-function withVersionOneBrackets(term: WrittenTerm): WrittenTerm {
-  return { ...term, bracketed: !term.percent && !isAdditive(term.operator) };
-}
-
-// Totals are worked out again, so that a damaged file cannot disagree with its own line.
-function replay({ evaluated, failedKey, ...written }: z.infer<typeof sumSchema>): Sum {
-  const typedSoFar = workOutSum(written);
-  const settled = evaluated ? pressSumKey(typedSoFar, '=').sum : typedSoFar;
+// Totals are worked out again, so that a damaged file cannot disagree with its own lines.
+function replay({ lines, finished, failedKey }: z.infer<typeof sumSchema>): Sum {
+  const typedSoFar = unfinished(withLines([], lines));
+  const settled = finished ? pressSumKey(typedSoFar, '=').sum : typedSoFar;
   const failed = failedKey && pressSumKey(settled, failedKey).sum;
   return failed?.failure ? failed : settled;
 }
 
-/** A sum with a term left out would be a wrong sum, so a damaged one goes whole. */
-function decodeSum(data: unknown, storedVersion: number): Sum {
-  const stored = sumSchema.safeParse(data).data;
-  if (!stored) return EMPTY_SUM;
-  const terms = storedVersion === 1 ? stored.terms.map(withVersionOneBrackets) : stored.terms;
+/** A sum with a line left out would be a wrong sum, so a damaged one goes whole. */
+function decodeSum(data: unknown): Sum {
+  const stored = data ? sumSchema.safeParse(data).data : undefined;
+  if (stored?.lines[0]?.terms[0]?.operator !== '+') return EMPTY_SUM;
   return attempt(
-    () => replay({ ...stored, terms }),
+    () => replay(stored),
     () => EMPTY_SUM
   );
 }
 
-function decodeChange(data: unknown, sum: Sum): Change | null {
-  const change = changeSchema.safeParse(data).data;
-  if (!change || change.index >= countRows(sum)) return null;
-  return change.index === 0 && change.operator ? null : change;
+function decodeEdit(data: unknown, sum: Sum): LineEdit | null {
+  const edit = data ? editSchema.safeParse(data).data : undefined;
+  if (!edit || edit.index + edit.replaces > completeLines(sum.lines).length) return null;
+  if (edit.index === 0 && edit.lines[0]!.terms[0]!.operator !== '+') return null;
+  return attempt(
+    () => rewritten(sum, edit, edit.lines),
+    () => null
+  );
 }
 
-function encodeOperand({ entry, percent }: Operand): z.input<typeof operandSchema> {
-  return { entry: encodeEntry(entry), percent };
-}
+// Saving follows every key, so no line that the key left alone is encoded again.
+const encodeLine = memoizeWeakly(
+  ({ terms, followsEquals }: WrittenLine): z.input<typeof lineSchema> => ({
+    terms: terms.map(({ operator, entry, percent }) => ({
+      operator,
+      entry: encodeEntry(entry),
+      percent: percent || undefined,
+    })),
+    followsEquals: followsEquals || undefined,
+  })
+);
 
-// Saving follows every key, so nothing that the key left alone is encoded again.
-const encodeTerm = memoizeWeakly((term: Term): z.input<typeof termSchema> => ({
-  ...encodeOperand(term),
-  operator: term.operator,
-  bracketed: term.bracketed || undefined,
-}));
-
-const encodeTerms = memoizeWeakly((terms: readonly Term[]) => terms.map(encodeTerm));
-
-const encodeSum = memoizeWeakly(({ terms, current, result, failure }: Sum) => ({
-  terms: encodeTerms(terms),
-  current: encodeOperand(current),
-  evaluated: result !== null,
+const encodeSum = memoizeWeakly(({ lines, isFinished, failure }: Sum) => ({
+  lines: lines.map(encodeLine),
+  finished: isFinished,
   failedKey: failure?.key ?? null,
 }));
 
-function encodeChange(change: Change): z.input<typeof changeSchema> {
-  return { ...change, operand: change.operand && encodeOperand(change.operand) };
-}
-
 export const storedCalculation: StoredItem<{ calculation: Calculation }> = {
   key: 'calculation',
-  version: 2,
+  version: 3,
   decode: (data, storedVersion) => {
-    const { change, kept } = extrasSchema.parse(data);
-    const sum = decodeSum(data, storedVersion);
-    return {
-      calculation: { sum, change: decodeChange(change, sum), kept: decodeSum(kept, storedVersion) },
-    };
+    const parts = partsSchema.parse(
+      storedVersion < 3 ? upgradeCalculation(data, storedVersion) : (data ?? {})
+    );
+    const sum = decodeSum(parts.sum);
+    return { calculation: { sum, kept: decodeSum(parts.kept), edit: decodeEdit(parts.edit, sum) } };
   },
-  encode: ({ calculation: { sum, change, kept } }) => ({
-    ...encodeSum(sum),
-    change: change ? encodeChange(change) : undefined,
+  encode: ({ calculation: { sum, kept, edit } }) => ({
+    sum: encodeSum(sum),
     kept: isEmptySum(kept) ? undefined : encodeSum(kept),
+    edit: edit ? { ...edit, lines: edit.lines.map(encodeLine) } : undefined,
   }),
 };

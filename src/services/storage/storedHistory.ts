@@ -5,7 +5,7 @@ import { isExactText } from '@/services/numbers';
 
 import { listSkippingInvalid, type StoredItem } from './storedItem';
 
-// A line of 100 recalled numbers stays under 3,000 characters.
+// A sum of 110 recalled numbers stays under 3,000 characters.
 const LONGEST_EXPRESSION = 4000;
 const TWENTY_DIGITS = /^-?[\d.]{1,45}(e[+-]\d{1,3})?$/;
 const ISO_TIME = datetimeRegex({});
@@ -13,9 +13,10 @@ const ISO_TIME = datetimeRegex({});
 const isText = (value: unknown): value is string => typeof value === 'string' && value !== '';
 
 // Start-up waits for 500 of these, so it is one plain check and not a schema for each field. The
-// expression is only ever shown, so its characters need no reading.
+// expression is read only when it is opened.
 function isEntry(candidate: unknown): boolean {
-  const { id, expression, result, exact, createdAt } = (candidate ?? {}) as Record<string, unknown>;
+  const fields = (candidate ?? {}) as Record<string, unknown>;
+  const { id, expression, result, exact, createdAt, exactNumbers = [], equalsAfter = [] } = fields;
   return (
     isText(id) &&
     isText(expression) &&
@@ -25,7 +26,10 @@ function isEntry(candidate: unknown): boolean {
     isText(exact) &&
     isExactText(exact) &&
     isText(createdAt) &&
-    ISO_TIME.test(createdAt)
+    ISO_TIME.test(createdAt) &&
+    Array.isArray(exactNumbers) &&
+    exactNumbers.every((text) => text === null || (isText(text) && isExactText(text))) &&
+    Array.isArray(equalsAfter)
   );
 }
 

@@ -2,94 +2,59 @@ import type { StateCreator } from 'zustand';
 
 import {
   calcStateOf,
-  copyTextOf,
-  displayedNumber,
   EMPTY_CALCULATION,
-  exchangeSums,
   isEmptySum,
-  pressKey,
-  recallValue,
-  removeRow,
-  startChange,
+  summarise,
   type CalcState,
   type Calculation,
-  type CalculatorKey,
-  type KeyOutcome,
+  type StepOutcome,
 } from '@/services/calculator';
-import { withSum, type HistoryEntry } from '@/services/history';
-import { fromExactText, type Entry } from '@/services/numbers';
+import { withSum } from '@/services/history';
 
 import type { HistorySlice } from './historySlice';
+import type { NoticesSlice } from './noticesSlice';
 import type { SettingsSlice } from './settingsSlice';
 
 export interface CalculatorSlice {
   calculation: Calculation;
-  /** Also serves a row that is being changed. */
-  pressCalculatorKey: (key: CalculatorKey) => KeyOutcome;
-  recall: (entry: HistoryEntry) => void;
-  /** Rows count from 0. */
-  changeSumRow: (index: number) => void;
-  removeSumRow: (index: number) => KeyOutcome;
-  bringBack: () => void;
+  /** Runs one of the engine's pure steps, such as `pressKey`, and saves the sums that it gives up. */
+  applyStep: <Given extends unknown[]>(
+    step: (calculation: Calculation, ...given: Given) => StepOutcome,
+    ...given: Given
+  ) => StepOutcome;
 }
 
 export const calculatorSlice: StateCreator<
-  CalculatorSlice & HistorySlice,
+  CalculatorSlice & HistorySlice & NoticesSlice,
   [],
   [],
   CalculatorSlice
-> = (set, get) => {
-  function commit(outcome: KeyOutcome): KeyOutcome {
-    set(({ history }) => ({
-      calculation: outcome.calculation,
-      history: outcome.finished ? withSum(history, outcome.finished, new Date()) : history,
-    }));
+> = (set, get) => ({
+  calculation: EMPTY_CALCULATION,
+  applyStep: (step, ...given) => {
+    const outcome = step(get().calculation, ...given);
+    const { calculation, refusal, toSave = [] } = outcome;
+    const history = toSave.reduce((saved, sum) => withSum(saved, sum, new Date()), get().history);
+    if (!refusal) set({ calculation, history, refusal: null });
     return outcome;
-  }
+  },
+});
 
-  return {
-    calculation: EMPTY_CALCULATION,
-    pressCalculatorKey: (key) => commit(pressKey(get().calculation, key)),
-    recall: ({ exact }) =>
-      set({ calculation: recallValue(get().calculation, fromExactText(exact)) }),
-    changeSumRow: (index) => set({ calculation: startChange(get().calculation, index) }),
-    removeSumRow: (index) => commit(removeRow(get().calculation, index)),
-    bringBack: () => set({ calculation: exchangeSums(get().calculation) }),
-  };
-};
+type CalculatorView = CalculatorSlice & SettingsSlice;
 
 /** What the display reads. The same object until it changes. */
-export function selectCalcState({
-  calculation,
-  settings,
-}: CalculatorSlice & SettingsSlice): CalcState {
+export function selectCalcState({ calculation, settings }: CalculatorView): CalcState {
   return calcStateOf(calculation, settings.twoDecimals);
 }
 
-/** Locale-free decimal text; null where the display holds no number. */
-export function selectCopyText({
-  calculation,
-  settings,
-}: CalculatorSlice & SettingsSlice): string | null {
-  return copyTextOf(calculation, settings.twoDecimals);
-}
-
-export function selectNumberToConvert({ calculation }: CalculatorSlice): Entry | null {
-  return displayedNumber(calculation);
+/** What "Bring back" would give, locale-free: "25 lines, total 102.11". Null for nothing. */
+export function selectBringBackOffer({ calculation, settings }: CalculatorView): string | null {
+  return summarise(calculation.kept.lines, settings.twoDecimals);
 }
 
 /** Whether the display offers "Bring back". */
-export function selectCanBringBack({ calculation: { sum, kept } }: CalculatorSlice): boolean {
-  return isEmptySum(sum) && !isEmptySum(kept);
-}
-
-export function selectWouldRefuse({ calculation }: CalculatorSlice, key: CalculatorKey): boolean {
-  return pressKey(calculation, key).refusal !== undefined;
-}
-
-/** False where C has nothing to clear, or would only cancel a change. */
-export function selectClearLosesSum({ calculation: { sum, change } }: CalculatorSlice): boolean {
-  return !change && !isEmptySum(sum);
+export function selectCanBringBack(state: CalculatorView): boolean {
+  return isEmptySum(state.calculation.sum) && selectBringBackOffer(state) !== null;
 }
 
 export function selectStoredCalculator({ calculation }: CalculatorSlice): {

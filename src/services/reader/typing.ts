@@ -1,0 +1,67 @@
+// A number from a hardware keyboard, whose marks are read again from all its characters at each key.
+import { isTypable, SECOND_POINT, TOO_MANY_DIGITS, type Refusal } from '@/services/numbers';
+
+import { readMarks, SURE_DECIMAL_MARK, type DecimalMark } from './marks';
+import { notANumber, quoted } from './tokens';
+
+/** Why nothing more may be typed: whatever followed would make a sum that was not meant. */
+export interface Stop {
+  readonly stop: string;
+}
+
+export interface TypedNumber {
+  readonly characters: string;
+  /** What they stand for so far, locale-free. */
+  readonly reading: string;
+}
+
+const MARKS = ['.', ',', SURE_DECIMAL_MARK];
+const SIGN_OF_ARITHMETIC = /[()[\]{}^!√π±²³¹¼-¾\u2070-\u207f\u2150-\u215e]/;
+const LETTER = /[a-zÀ-ӿ]/i;
+/** Spaces, a currency sign or a word, which are harmless unless more digits follow. */
+const AFTER_NUMBER = /[^\d.,٫]+$/;
+const GROUP_ENDINGS = ['0', '00', '000'];
+
+export function cannotUse(name: string): Stop {
+  return { stop: `Can't use ${name}` };
+}
+
+/** A group that is still being typed, as in `1,234,5`, counts for the digits that it has. */
+export function readSoFar(characters: string, decimalMark: DecimalMark): string | null {
+  const text = characters.replace(AFTER_NUMBER, '');
+  const mayBeGrouped = (): boolean =>
+    GROUP_ENDINGS.some((ending) => readMarks(text + ending, decimalMark) !== null);
+  return readMarks(text, decimalMark) ?? (mayBeGrouped() ? text.replace(/\D/g, '') : null);
+}
+
+function isSecondDecimalMark(characters: string, mark: string, decimalMark: DecimalMark): boolean {
+  if (MARKS.includes(characters.slice(-1))) return true;
+  if (!readSoFar(characters, decimalMark)?.includes('.')) return false;
+  // `1.25.` could be the start of an Indian `1.25.000`, but is far more likely a slip.
+  const followsCents = mark === decimalMark && characters.at(-3) === mark;
+  return followsCents || readSoFar(characters + mark, decimalMark) === null;
+}
+
+/** Any one plain character but an operator, % or =. */
+export function withCharacter(
+  characters: string,
+  character: string,
+  decimalMark: DecimalMark
+): TypedNumber | Refusal | Stop {
+  const isLetterInNumber = LETTER.test(character) && /\d[.,٫]?$/.test(characters);
+  if (isLetterInNumber || SIGN_OF_ARITHMETIC.test(character)) return cannotUse(quoted(character));
+  const isMark = MARKS.includes(character);
+  if (isMark && isSecondDecimalMark(characters, character, decimalMark)) return SECOND_POINT;
+
+  const isBeforeNumber = characters === '' && !isMark && !/\d/.test(character);
+  const next = isBeforeNumber ? '' : characters + character;
+  const reading = readSoFar(next, decimalMark);
+  if (reading === null) return { stop: notANumber(next).refusal };
+  return isTypable(reading) ? { characters: next, reading } : TOO_MANY_DIGITS;
+}
+
+/** For an operator, % or =, which end the number. Null if it is a good one. */
+export function stopAtEnd(characters: string, decimalMark: DecimalMark): Stop | null {
+  const text = characters.replace(AFTER_NUMBER, '');
+  return readMarks(text, decimalMark) === null ? { stop: notANumber(text).refusal } : null;
+}
