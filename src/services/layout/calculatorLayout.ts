@@ -20,7 +20,7 @@ export interface CalculatorLayout extends KeypadLayout {
   readonly display: DisplayRoom;
 }
 
-const UPRIGHT = { rows: 5, columns: 4, share: 0.53, leastPanelHeight: 140 } as const;
+const UPRIGHT = { rows: 5, columns: 4, share: 0.52, leastPanelHeight: 140 } as const;
 const SIDEWAYS = { ...UPRIGHT, share: 0.48 } as const;
 const REFLOWED = { ...SIDEWAYS, rows: 4, columns: 5 } as const;
 
