@@ -1,9 +1,23 @@
-/** Real touches. A place is a test ID or a point, and each finger has a number. */
+/** Real touches and a real mouse. A place is a test ID or a point, and each finger has a number. */
 export async function handOn(page) {
   const session = await page.context().newCDPSession(page);
   const down = new Map();
-  const send = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  let lastTime = 0;
+  let nextTime = null;
+
+  function dispatch(method, event) {
+    [lastTime, nextTime] = [nextTime ?? Date.now(), null];
+    return session.send(method, { ...event, timestamp: lastTime / 1000 });
+  }
+  const send = (type, touchPoints) => dispatch('Input.dispatchTouchEvent', { type, touchPoints });
+  const mouse = (type, point) =>
+    dispatch('Input.dispatchMouseEvent', { type, ...point, button: 'left', clickCount: 1 });
+
+  /** The next event is dated exactly this long after the last, however busy the machine is. */
+  async function wait(ms) {
+    nextTime = lastTime + ms;
+    await page.waitForTimeout(ms);
+  }
 
   async function centreOf(place) {
     if (typeof place !== 'string') return place;
@@ -27,6 +41,11 @@ export async function handOn(page) {
     down.delete(id);
   }
 
+  async function cancel() {
+    await send('touchCancel', []);
+    down.clear();
+  }
+
   async function tap(place) {
     await land(0, place);
     await lift(0);
@@ -36,9 +55,9 @@ export async function handOn(page) {
   async function tapTwice(place, apartMs) {
     const point = await centreOf(place);
     await tap(point);
-    await page.waitForTimeout(apartMs);
+    await wait(apartMs);
     await tap(point);
   }
 
-  return { land, move, lift, tap, tapTwice };
+  return { centreOf, land, move, lift, cancel, tap, tapTwice, mouse, wait };
 }

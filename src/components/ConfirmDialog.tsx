@@ -1,17 +1,21 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHands } from '@/hooks/useHands';
 import { announcements } from '@/services/announcements';
 import { announce, expectScreenChange, moveFocusTo } from '@/services/feedback';
+import { lastFocused, sendFocusTo } from '@/services/focus';
+import { widthInEm } from '@/services/layout';
 import { useStore } from '@/store';
 import type { Answer, Question } from '@/store/slices/noticesSlice';
-import { radius, space, stroke, useLook } from '@/theme';
+import { radius, space, stroke, typeSize, useLook } from '@/theme';
 
-import { ActionButton } from './ActionButton';
+import { DialogButtons } from './DialogButtons';
 import { LEFT_TO_RIGHT } from './leftToRight';
 import { ScaledText } from './ScaledText';
+
+const MARGIN = space.tiny;
+const MAX_WIDTH = 560;
 
 /** The app's one dialog. It stands at the foot of the screen, well away from the C key. */
 export function ConfirmDialog(): ReactElement | null {
@@ -24,18 +28,38 @@ function close(answer?: Answer): void {
   useStore.getState().closeQuestion(answer);
 }
 
+/** Wraps at its spaces, and is no larger than keeps its longest number on one line. */
+function Detail({ text }: { text: string }): ReactElement {
+  const cardWidth = Math.min(useWindowDimensions().width - 2 * MARGIN, MAX_WIDTH);
+  const width = cardWidth - 2 * (stroke.medium + space.tiny + space.small);
+  const isSentence = /[a-z]{2}/.test(text);
+  const wantedSize = typeSize[isSentence ? 'body' : 'heading'] * useLook().flowingScale;
+  const size = Math.min(wantedSize, ...text.split(' ').map((word) => width / widthInEm(word)));
+  return (
+    <ScaledText
+      testID="dialog-detail"
+      size={size}
+      weight={isSentence ? 'plain' : 'heavy'}
+      style={styles.centred}
+    >
+      {text}
+    </ScaledText>
+  );
+}
+
 function OpenDialog({ question }: { question: Question }): ReactElement {
   const { title, detail, answers } = question;
-  const { focusReturn } = useHands();
   const { theme } = useLook();
   const insets = useSafeAreaInsets();
   const cancelButton = useRef<View>(null);
 
   useEffect(() => {
-    const opener = focusReturn.lastPressed();
-    // After the dialog has left the screen, which until then keeps the focus to itself.
-    return () => void setTimeout(() => moveFocusTo(opener?.current), 0);
-  }, [focusReturn]);
+    const opener = lastFocused();
+    // As the question closes, so that its answer can still send the focus elsewhere.
+    return useStore.subscribe((now, before) => {
+      if (before.question && !now.question) sendFocusTo(opener);
+    });
+  }, []);
 
   function introduce(): void {
     moveFocusTo(cancelButton.current);
@@ -67,35 +91,13 @@ function OpenDialog({ question }: { question: Question }): ReactElement {
           onAccessibilityEscape={() => close()}
           style={[styles.card, { backgroundColor: theme.background, borderColor: theme.accent }]}
         >
-          <ScrollView contentContainerStyle={styles.words}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
             <ScaledText role="heading" size="heading" weight="heavy" style={styles.centred}>
               {title}
             </ScaledText>
-            {detail && (
-              <ScaledText size="caption" style={styles.centred}>
-                {detail}
-              </ScaledText>
-            )}
+            {detail && <Detail text={detail} />}
           </ScrollView>
-          <View style={styles.buttons}>
-            <ActionButton
-              ref={cancelButton}
-              testID="dialog-cancel"
-              label="Cancel"
-              onPress={() => close()}
-              style={styles.button}
-            />
-            {answers.map((answer, index) => (
-              <ActionButton
-                key={answer.testID}
-                testID={answer.testID}
-                label={answer.label}
-                kind={index === 0 ? 'primary' : 'plain'}
-                onPress={() => close(answer)}
-                style={styles.button}
-              />
-            ))}
-          </View>
+          <DialogButtons answers={answers} cancelRef={cancelButton} onClose={close} />
         </View>
       </View>
     </Modal>
@@ -107,19 +109,17 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingHorizontal: space.tiny,
+    paddingHorizontal: MARGIN,
   },
   card: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 520,
-    marginVertical: space.tiny,
-    padding: space.medium,
+    maxWidth: MAX_WIDTH,
+    marginVertical: MARGIN,
+    padding: space.tiny,
     borderRadius: radius.huge,
     borderWidth: stroke.medium,
   },
-  words: { gap: space.small, paddingTop: space.medium, paddingBottom: space.huge },
+  words: { gap: space.tiny, paddingHorizontal: space.small, paddingVertical: space.medium },
   centred: { textAlign: 'center' },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.medium },
-  button: { flexGrow: 1, minWidth: '45%', minHeight: 72 },
 });

@@ -1,46 +1,38 @@
-import type { ReactElement, ReactNode, RefObject } from 'react';
-import {
-  // eslint-disable-next-line no-restricted-imports -- the one base pressable
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
+import { pressProps } from '@/hooks/usePressEvents';
 import { SMALLEST_TARGET } from '@/services/layout';
+import type { Control } from '@/services/press';
 
-export interface LargeTargetProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface LargeTargetProps extends ViewProps {
+  control: Control;
   /** What a screen reader says. */
   label: string;
-  style?: StyleProp<ViewStyle>;
-  pressedStyle?: StyleProp<ViewStyle>;
-  ref?: RefObject<View | null>;
-  children?: ReactNode;
 }
 
-/** The base of keys and of every other control: large, labelled and silent on Android. */
-export function LargeTarget({
-  label,
-  style,
-  pressedStyle,
-  ...props
-}: LargeTargetProps): ReactElement {
+/** The base of keys and of every other control: large, labelled and on the press path. */
+export function LargeTarget({ control, label, style, ...props }: LargeTargetProps): ReactElement {
+  const { view, hitSlop } = control;
   return (
-    <Pressable
+    <View
+      accessible
+      {...pressProps(control)}
       {...props}
+      ref={view}
+      hitSlop={hitSlop}
       aria-label={label}
-      android_disableSound
-      style={
-        pressedStyle
-          ? ({ pressed }) => [styles.target, style, pressed && pressedStyle]
-          : [styles.target, style]
-      }
+      style={[styles.target, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: SMALLEST_TARGET, minHeight: SMALLEST_TARGET, userSelect: 'none' },
+  target: {
+    minWidth: SMALLEST_TARGET,
+    minHeight: SMALLEST_TARGET,
+    ...Platform.select({
+      web: { cursor: 'pointer', userSelect: 'none', touchAction: 'manipulation' } as ViewStyle,
+    }),
+  },
 });

@@ -1,48 +1,40 @@
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import { useRef, type ReactElement, type RefObject } from 'react';
+import type { View } from 'react-native';
 
-import { useGuardedPress } from '@/hooks/useGuardedPress';
-import { TREMOR_DISTANCE } from '@/services/touch';
-import { stroke, useLook } from '@/theme';
+import type { Control } from '@/services/press';
+import { pressOutline, useLook } from '@/theme';
 
 import { LargeTarget, type LargeTargetProps } from './LargeTarget';
 
-export interface TouchableProps extends Omit<LargeTargetProps, 'onPress' | 'pressedStyle'> {
+export interface TouchableProps extends Omit<LargeTargetProps, 'control'> {
   onPress: () => void;
+  /** After the user's long-press time, in place of `onPress`. */
+  onHold?: () => void;
   /** For a button that a second tap would undo, as it would a switch. */
+  ignoresDoubleTap?: boolean;
+  /** @deprecated Use `ignoresDoubleTap`. */
   flips?: boolean;
+  ref?: RefObject<View | null>;
 }
 
-/** Any control but a key. It forgives a drifting finger and a double tap. */
+/** A button, row, choice or switch. It is outlined while it is pressed. */
 export function Touchable({
   onPress,
+  onHold,
   role = 'button',
   flips,
+  ignoresDoubleTap = flips || role === 'switch' || role === 'checkbox',
   ref,
   ...props
 }: TouchableProps): ReactElement {
-  const { theme } = useLook();
   const ownRef = useRef<View>(null);
-  const control = ref ?? ownRef;
-  const handlers = useGuardedPress({
-    control,
-    onPress,
-    isButton: role === 'button',
-    flips: flips ?? (role === 'switch' || role === 'checkbox'),
-  });
-
-  return (
-    <LargeTarget
-      {...props}
-      {...handlers}
-      ref={control}
-      role={role}
-      pressRetentionOffset={TREMOR_DISTANCE}
-      pressedStyle={[styles.pressed, { outlineColor: theme.foreground }]}
-    />
-  );
+  const view = ref ?? ownRef;
+  const control: Control = {
+    view,
+    highlight: { view, ...pressOutline(useLook().theme) },
+    onPress: () => void onPress(),
+    onHold: onHold && (() => void onHold()),
+    ignoresDoubleTap,
+  };
+  return <LargeTarget {...props} role={role} control={control} />;
 }
-
-const styles = StyleSheet.create({
-  pressed: { outlineWidth: stroke.medium, outlineStyle: 'solid' },
-});

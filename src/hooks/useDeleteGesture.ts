@@ -3,8 +3,8 @@ import type { ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, type AnimatedStyle } from 'react-native-reanimated';
 
+import { TREMOR_DISTANCE } from '@/services/press';
 import { LONG_PRESS_MS } from '@/services/settings';
-import { TREMOR_DISTANCE } from '@/services/touch';
 import { selectReducesMotion, useStore } from '@/store';
 
 /** Measured from where the swipe is recognised, which is already past a tremor. */

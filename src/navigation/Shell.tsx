@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,8 +8,8 @@ import { CrashScreen } from '@/components/CrashScreen';
 import { RootSizeListener } from '@/components/RootSizeListener';
 import { LEFT_TO_RIGHT } from '@/components/leftToRight';
 import { Toast } from '@/components/Toast';
-import { createHands, HandsContext } from '@/hooks/useHands';
 import { usePageStyle } from '@/hooks/usePageStyle';
+import { usePressEvents } from '@/hooks/usePressEvents';
 import { useRateRefresh } from '@/hooks/useRateRefresh';
 import { useSoundAndSpeech } from '@/hooks/useSoundAndSpeech';
 import { useSystemMotion } from '@/hooks/useSystemMotion';
@@ -27,7 +27,7 @@ function dropNotices(): void {
 /** The screens, and what is shown over them or runs beside them. */
 export function Shell(): ReactElement {
   const { theme } = useLook();
-  const [hands] = useState(createHands);
+  const pressEvents = usePressEvents();
   usePageStyle();
   useRateRefresh();
   useSoundAndSpeech();
@@ -35,20 +35,19 @@ export function Shell(): ReactElement {
 
   return (
     <View
-      {...hands.relay.rootProps}
+      {...pressEvents}
       testID="app"
       role="main"
       style={[styles.shell, LEFT_TO_RIGHT, { backgroundColor: theme.background }]}
     >
       <RootSizeListener />
       <StatusBar style={theme.isLight ? 'dark' : 'light'} />
-      <HandsContext value={hands}>
-        <ErrorBoundary FallbackComponent={CrashScreen} onReset={dropNotices}>
-          <Routes />
-          <Toast />
-          <ConfirmDialog />
-        </ErrorBoundary>
-      </HandsContext>
+
+      <ErrorBoundary FallbackComponent={CrashScreen} onReset={dropNotices}>
+        <Routes />
+        <Toast />
+        <ConfirmDialog />
+      </ErrorBoundary>
     </View>
   );
 }

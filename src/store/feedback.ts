@@ -1,17 +1,13 @@
-import { announcements, type Announcement } from '@/services/announcements';
+import { announcements } from '@/services/announcements';
 import { announce, giveHaptic, playKeyClick } from '@/services/feedback';
+import { flashHighlight, type Control, type Highlight, type PressOutcome } from '@/services/press';
 
-import { useStore } from '.';
+import { selectCalcState, selectReducesMotion, useStore, type StoreState } from '.';
 
-/** What came of a press. */
-export interface PressOutcome {
-  /** Why it changed nothing. */
-  readonly refusal?: string;
-  /** Absent where something else speaks, such as a dialog. */
-  readonly announcement?: Announcement;
-  /** The key now does something else, as C does once it has cancelled a change. */
-  readonly flips?: boolean;
-}
+export type { PressOutcome };
+
+/** How much of the feedback duration a key's highlight spends fading. */
+const FADING_SHARE = 0.25;
 
 export function refused(refusal: string): PressOutcome {
   return { refusal, announcement: announcements.refusal(refusal) };
@@ -22,16 +18,33 @@ export function showRefusal(refusal: string | null): void {
 }
 
 /** Turns an outcome into highlight, note, haptic, sound and speech. */
-export function giveFeedback(
-  { refusal, announcement }: PressOutcome,
-  highlight?: (isRefused: boolean) => void
-): void {
+export function giveFeedback({ refusal, announcement }: PressOutcome, highlight?: Highlight): void {
+  const state = useStore.getState();
+  const { feedbackMs, haptics } = state.settings;
   const isRefused = refusal !== undefined;
-  highlight?.(isRefused);
+  const fadeMs = selectReducesMotion(state) ? 0 : feedbackMs * FADING_SHARE;
+  if (highlight) flashHighlight(highlight, isRefused ? 'refused' : 'accepted', feedbackMs, fadeMs);
+  // A toast is drawn in the note's place.
+  if (isRefused && state.toast) state.hideToast();
   showRefusal(refusal ?? null);
-  giveHaptic(useStore.getState().settings.haptics, isRefused);
+  giveHaptic(haptics, isRefused);
   if (!isRefused) playKeyClick();
   if (announcement) announce(announcement);
+}
+
+function hasMessage(state: StoreState): boolean {
+  const { note, error } = selectCalcState(state);
+  return Boolean(
+    state.refusal ?? state.toast ?? (state.screen === 'Calculator' && (note ?? error))
+  );
+}
+
+/** Shows that a tap did not count. It is not spoken, which would cut off the tap that did. */
+export function showIgnored({ highlight, keypadID }: Control): void {
+  const state = useStore.getState();
+  flashHighlight(highlight, 'refused', state.settings.feedbackMs);
+  giveHaptic(state.settings.haptics, true);
+  if (keypadID && !hasMessage(state)) showRefusal('Repeated tap ignored');
 }
 
 /** Lets the user hear or feel the setting just chosen. */

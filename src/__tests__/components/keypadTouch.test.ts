@@ -1,48 +1,42 @@
 import { act } from '@testing-library/react-native';
-import { impactAsync } from 'expo-haptics';
 import { Dimensions, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { control, highlightOn, launch, press, spoken, textOf, type, wait } from '../support/app';
-import { ABOVE_KEYS, centreOf, measureKeypadAt, tapAt, tapOn, touch } from '../support/fingers';
-
-beforeEach(() => measureKeypadAt());
-
-test.each([
-  [0, 1],
-  [1, 0],
-])(
-  'overlapping taps count in the order they landed when finger %i lifts first',
-  async (...order) => {
-    await launch();
-    touch('Start', 0, '7');
-    touch('Start', 1, '8');
-    for (const finger of order) touch('End', finger, '78'[finger]);
-    expect(textOf('calc-display')).toBe('78');
-    expect(spoken()).toEqual(['7', '78']);
-    expect(impactAsync).toHaveBeenCalledTimes(2);
-  }
-);
-
-test.each([[ABOVE_KEYS], ['9']])(
-  'a finger resting on %s blocks nothing and types nothing',
-  async (place) => {
-    await launch();
-    touch('Start', 0, place);
-    await wait(2000);
-    touch('Start', 1, '7');
-    touch('End', 1, '7');
-    expect(textOf('calc-display')).toBe('7');
-    touch('End', 0, place);
-    expect(textOf('calc-display')).toBe('7');
-  }
-);
+import { control, highlightOn, launch, liveStyleOf, press, textOf, type, wait } from '../support/app';
+import { isScrollingBlocked, land, place, placeKeys, rectOf, tap } from '../support/fingers';
+import { keyIds } from '../support/keyIds';
 
 test('a touch that the system takes away types nothing', async () => {
   await launch();
-  touch('Start', 0, '7');
-  touch('Cancel', 0, '7');
+  land('key-7').cancel();
   expect(textOf('calc-expression')).toBe('');
+  expect(highlightOn('7').opacity).toBe(0);
+});
+
+test('a finger whose lift was never heard does not cost the next tap', async () => {
+  await launch();
+  land('open-sum').vanish();
+  await tap('key-7');
+  expect(textOf('calc-display')).toBe('7');
+});
+
+test('a control that has gone from under the finger is not pressed', async () => {
+  await launch();
+  await type('1+2C');
+  const finger = land('sum-restore');
+  await type('9');
+  finger.lift();
+  expect(textOf('calc-expression')).toBe('9');
+});
+
+test.each([
+  [46, '7'],
+  [49, '8'],
+])('a touch in the gap, %i pt from the middle of 7, types %s', async (across, digit) => {
+  await launch();
+  place('app', rectOf('key-7'));
+  await tap('app', 0, [across, 0]);
+  expect(textOf('calc-display')).toBe(digit);
 });
 
 test.each([
@@ -53,23 +47,22 @@ test.each([
 ])('%s: held backspace clears after %i ms, with a tremor over its edge', async (longPress, ms) => {
   await launch({ longPress });
   await type('12+345');
-  touch('Start', 0, '<', [40, 0]);
-  touch('Move', 0, '<', [60, 0]);
+  const finger = land('key-backspace', [40, 0]).move(20);
   await wait(ms - 1);
   expect(textOf('calc-expression')).toBe('12 + 345');
   await wait(1);
   expect(textOf('calc-expression')).toBe('12 +');
-  touch('End', 0, '<', [60, 0]);
+  finger.lift();
   expect(textOf('calc-expression')).toBe('12 +');
 });
 
 test('the bottom row works where Android gives a window without its bars', async () => {
   Dimensions.set({ window: { width: 411, height: 817, scale: 2.6, fontScale: 1 } });
   useSafeAreaInsets.mockReturnValue({ top: 49, bottom: 48, left: 0, right: 0 });
-  const keypad = { x: 8, y: 372, width: 395, height: 422 };
-  measureKeypadAt(keypad);
+  placeKeys(372);
   await launch();
-  for (const key of '10+2=') await tapAt(centreOf(key, keypad));
+  land('app');
+  for (const key of keyIds('10+2=')) await tap(key);
   expect(textOf('calc-display')).toBe('12');
   useSafeAreaInsets.mockReturnValue({ top: 0, bottom: 0, left: 0, right: 0 });
 });
@@ -79,8 +72,8 @@ test('a right-to-left phone mirrors neither the keys nor the dialog', async () =
     StyleSheet.flatten(view.props.style)?.direction ??
     (view.type === 'Modal' || !view.parent ? 'rtl' : directionAt(view.parent));
   await launch({ confirmClear: true });
-  await tapAt('7');
-  await tapAt('C');
+  await tap('key-7');
+  await tap('key-clear');
   expect(textOf('calc-display')).toBe('7');
   expect([control('key-7'), control('dialog')].map(directionAt)).toEqual(['ltr', 'ltr']);
 });
@@ -88,68 +81,67 @@ test('a right-to-left phone mirrors neither the keys nor the dialog', async () =
 test('a finger keeps its key when the window changes under it', async () => {
   await launch();
   await type('12+34');
-  touch('Start', 0, '5');
+  const finger = land('key-5');
   act(() => Dimensions.set({ window: { width: 390, height: 780, scale: 3, fontScale: 1 } }));
-  measureKeypadAt({ x: 8, y: 300, width: 374, height: 400 });
-  touch('End', 0, '5');
+  placeKeys(290);
+  finger.lift();
   expect(textOf('calc-expression')).toBe('12 + 345');
 });
 
 test.each([
-  ['comes back', 0, '4'],
-  ['stays away', 90, ''],
-])('a finger that drifts off a key and %s', async (_, endsAt, line) => {
+  ['comes back', -90, '4'],
+  ['comes back to its edge', -50, '4'],
+  ['stays away', 0, ''],
+])('a finger that drifts off a key and %s', async (_, back, line) => {
   await launch();
-  touch('Start', 0, '4');
-  touch('Move', 0, '4', [90, 0]);
+  const finger = land('key-4').move(90);
   expect(highlightOn('4').opacity).toBe(0);
-  touch('End', 0, '4', [endsAt, 0]);
+  finger.move(back).lift();
   expect(textOf('calc-expression')).toBe(line);
 });
 
 test('a slow press on backspace takes back an operator, as a quick one does', async () => {
   await launch();
   await type('12+45*');
-  touch('Start', 0, '<');
+  const finger = land('key-backspace');
   await wait(2000);
-  touch('End', 0, '<');
+  finger.lift();
   expect(textOf('calc-expression')).toBe('12 + 45');
 });
 
 test('a key that will be refused looks refused as soon as the finger lands', async () => {
   await launch();
-  touch('Start', 0, '%');
-  touch('Start', 1, '7');
+  land('key-percent');
+  land('key-7');
   expect(highlightOn('percent')).toMatchObject({ opacity: 1, borderStyle: 'dashed' });
   expect(highlightOn('7')).toMatchObject({ opacity: 1, borderStyle: 'solid' });
 });
 
-test('the keypad takes each touch from its keys and from any scroll view, and keeps it', async () => {
+test("a key keeps its finger from Android's scroll view, and a button does not", async () => {
   await launch();
-  let keypad = control('key-7');
-  while (!keypad.props.onStartShouldSetResponderCapture) keypad = keypad.parent;
-  const {
-    onStartShouldSetResponderCapture: takes,
-    onResponderGrant: blocksNative,
-    onResponderTerminationRequest: givesUp,
-  } = keypad.props;
-  expect([takes(), blocksNative(), givesUp()]).toEqual([true, true, false]);
+  const finger = land('key-7');
+  expect(isScrollingBlocked()).toBe(true);
+  finger.lift();
+  land('open-history');
+  expect(isScrollingBlocked()).toBe(false);
 });
 
 test('a tap on a control does not reach a key that is scrolled out of sight beneath it', async () => {
   await launch();
-  await tapOn('tab-calculator', centreOf('0'));
+  place('tab-calculator', rectOf('key-1'));
+  await tap('tab-calculator');
   expect(textOf('calc-expression')).toBe('');
 });
 
-test("the converter's overlapping taps say each amount, and the result once after a pause", async () => {
+test('a finger that scrolls a list, however little, or stops one, presses nothing', async () => {
   await launch();
-  await press('tab-converter');
-  touch('Start', 0, [50, 380]);
-  touch('Start', 1, [147, 380]);
-  touch('End', 1, [147, 380]);
-  touch('End', 0, [50, 380]);
-  expect(spoken()).toEqual(['7', '78']);
-  await wait(3000);
-  expect(spoken()).toEqual(['7', '78', '78 US Dollar is 71.76 Euro']);
+  await press('tab-settings');
+  const finger = land('confirmSwap').move(0, 12);
+  expect(liveStyleOf('confirmSwap').outlineWidth).toBe(3);
+  finger.scroll();
+  expect(liveStyleOf('confirmSwap').outlineWidth).toBe(0);
+  finger.lift();
+  expect(control('confirmSwap')).not.toBeChecked();
+  land('confirmSwap', [0, 0], { stopsList: true }).lift();
+  expect(control('confirmSwap')).not.toBeChecked();
 });

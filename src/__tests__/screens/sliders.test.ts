@@ -1,85 +1,62 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, StyleSheet } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { widthInEm } from '@/services/layout';
 import { useStore } from '@/store';
 
-import { launch, press, styleOf } from '../support/app';
+import { launch, press, styleOf, wait } from '../support/app';
+import { device } from '../support/device';
+import { isScrollingBlocked, land, tap } from '../support/fingers';
+
+// The slider is 232 wide, so a step of the text size is 20.
+const SLIDER = 'fontScale-slider';
 
 const settings = () => useStore.getState().settings;
+const slider = () => screen.getByLabelText('Text size');
 
-/** Lands a finger on a slider's track, 232 wide and 100 from the left, and takes it along a path. */
-function slide(name, [startX, startY], ...path) {
-  const slider = screen.getByTestId(`${name}-slider`, { includeHiddenElements: true });
-  let track = slider;
-  while (!track.props.onMoveShouldSetResponderCapture) track = track.parent;
-  const send = (handler, event) => act(() => void track.props[handler](event));
-  const at = (x, y) => ({ nativeEvent: { pageX: 100 + x, pageY: 300 + y, locationX: x } });
-
-  send('onLayout', { nativeEvent: { layout: { width: 232 } } });
-  send('onStartShouldSetResponderCapture', at(startX, startY));
-  let isResponder = false;
-  for (const point of path) {
-    isResponder ||= track.props.onMoveShouldSetResponderCapture(at(...point));
-    if (isResponder) send('onResponderMove', at(...point));
-  }
-  return {
-    isResponder,
-    lift: () => fireEvent.press(slider),
-    loseToScroll: () => send('onResponderTerminate'),
-  };
-}
+beforeEach(async () => {
+  await launch();
+  await press('tab-settings');
+});
 
 test('text size moves in exact steps of 10, by button, slider and screen reader', async () => {
-  await launch();
-  await press('tab-settings', ...Array(3).fill('fontScale-down'));
+  await press(...Array(3).fill('fontScale-down'));
   expect(settings().fontScale).toBe(0.7);
-  fireEvent(screen.getByLabelText('Text size'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
-  expect(screen.getByLabelText('Text size')).toHaveAccessibilityValue({ text: '80%' });
-  slide('fontScale', [0, 0]).lift();
+  fireEvent(slider(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  expect(slider()).toHaveAccessibilityValue({ text: '80%' });
+  await tap(SLIDER, 0, [-116, 0]);
   await press('fontScale-down');
   expect(styleOf('fontScale-preview').fontSize).toBe(24);
 });
 
-test('a finger that starts up or down is left to the scroll view, wherever it goes next', async () => {
-  await launch();
-  await press('tab-settings');
-  const finger = slide('fontScale', [20, 0], [24, -20], [200, -20]);
+test("a screen reader's double tap leaves the value alone", async () => {
+  await press('fontScale-up', SLIDER);
+  expect(settings().fontScale).toBe(1.1);
+});
+
+test('a finger that starts up or down is left to the scroll view, wherever it goes next', () => {
+  const finger = land(SLIDER, [-96, 0]).move(4, -20).move(176, 0);
+  expect(isScrollingBlocked()).toBe(false);
   finger.lift();
-  expect(finger.isResponder).toBe(false);
   expect(settings()).toMatchObject({ fontScale: 1, activeProfile: 'default' });
 });
 
-test('a sideways drag is followed, and taken back if the scroll view takes the finger', async () => {
-  await launch();
-  await press('tab-settings');
-  const finger = slide('fontScale', [116, 0], [136, 4], [176, 70]);
-  expect(settings().fontScale).toBe(1.3);
-  finger.loseToScroll();
+test('a sideways drag is previewed as it wavers, and saved on release', () => {
+  const finger = land(SLIDER).move(20, 4).move(20, 30).move(20, 36);
+  expect(isScrollingBlocked()).toBe(true);
+  expect(slider()).toHaveAccessibilityValue({ text: '130%' });
+  expect(styleOf('fontScale-preview').fontSize).toBeCloseTo(48 * 1.3, 0);
   expect(settings().fontScale).toBe(1);
+  finger.lift();
+  expect(settings()).toMatchObject({ fontScale: 1.3, activeProfile: 'custom' });
 });
 
-test("with the phone's own text at its largest, the lines above the text size keep their room", async () => {
-  Dimensions.set({ window: { width: 320, height: 548, scale: 2, fontScale: 3 } });
-  await launch({ fontScale: 1.5 });
-  await press('tab-settings');
-  const drawnSize = (text) => 2 * StyleSheet.flatten(text.props.style).fontSize;
-  function roomOf(text) {
-    let line = text.parent;
-    while (!StyleSheet.flatten(line.props.style)?.height) line = line.parent;
-    return StyleSheet.flatten(line.props.style).height;
-  }
-  const words = ['Profiles', 'Appearance', 'Text size:'];
-  const rooms = () => words.map((word) => roomOf(screen.getByText(word)));
-
-  const before = rooms();
-  for (const word of words) {
-    expect(drawnSize(screen.getByText(word)) * widthInEm(word)).toBeLessThanOrEqual(296);
-  }
-  expect(drawnSize(screen.getByRole('heading', { name: 'Settings' }))).toBe(36);
-  expect(drawnSize(screen.getByText('Theme'))).toBe(60);
-  await press(...Array(10).fill('fontScale-down'));
-  expect(rooms()).toEqual(before);
+test.each(['cancel', 'scroll'])('a drag that ends in a %s leaves Custom as it was', async (end) => {
+  await press('haptics-off', 'open-profiles', 'profile-high_visibility', 'nav-back');
+  await wait(1000);
+  const before = device.stored.get('settings');
+  const finger = land(SLIDER).move(20).move(40);
+  finger[end]()?.lift();
+  await wait(1000);
+  expect(slider()).toHaveAccessibilityValue({ text: '100%' });
+  expect(settings().activeProfile).toBe('high_visibility');
+  expect(device.stored.get('settings')).toBe(before);
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { useStore } from '@/store';
 
@@ -28,10 +28,13 @@ export async function restart() {
   await launch();
 }
 
-/** Activates controls as assistive technology does, with no touch. */
+/** Activates a control as assistive technology does, with no touch. */
+export const click = (view) =>
+  fireEvent(view, Platform.OS === 'ios' ? 'accessibilityTap' : 'click');
+
 export async function press(...testIDs) {
   for (const testID of testIDs) {
-    fireEvent.press(screen.getAllByTestId(testID)[0]);
+    click(screen.getAllByTestId(testID)[0]);
     await wait();
   }
 }
@@ -45,11 +48,14 @@ export const textOf = (testID) => textIn(screen.getByTestId(testID)).replaceAll(
 export const styleOf = (testID) => StyleSheet.flatten(screen.getByTestId(testID).props.style);
 export const control = (testID) => screen.getByTestId(testID);
 
-/** The style of a key's highlight and of the ring inside it. */
-export function highlightOn(keyName) {
-  const views = control(`highlight-key-${keyName}`).findAllByType('View');
-  return StyleSheet.flatten(views.map(({ props }) => props.style));
+/** A view's style, with all that has been set on it since without a render. */
+export function liveStyleOf(testID) {
+  const { calls, contexts } = View.prototype.setNativeProps.mock;
+  const changes = calls.filter((_, index) => contexts[index].props.testID === testID);
+  return StyleSheet.flatten([styleOf(testID), ...changes.map(([{ style }]) => style)]);
 }
+
+export const highlightOn = (keyName) => liveStyleOf(`highlight-key-${keyName}`);
 
 export const spoken = () =>
   AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words);

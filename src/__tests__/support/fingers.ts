@@ -1,57 +1,119 @@
 import { act, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
-import { control, wait } from './app';
+import { wait } from './app';
+import { keyIds } from './keyIds';
 
-// Where the native layout would put the keypad: cells of 95.5 by 86, from (4, 346).
-const KEYPAD = { x: 8, y: 350, width: 374, height: 422 };
+// Where the native layout would put things. Keys are 87 by 78, 8 apart, from (8, 350).
 const ROWS = ['C<%/', '789*', '456-', '123+', '>0.='];
+const AMOUNT_ROWS = ['789', '456', '123', '.<', '0'];
+const ELSEWHERE = { x: 100, y: 160, width: 232, height: 80 };
 
-export const ABOVE_KEYS = [200, 200];
+const places = new Map();
+const down = new Map();
+let responder = null;
 
-export function centreOf(key, keypad = KEYPAD) {
-  const row = ROWS.findIndex((keys) => keys.includes(key));
-  return [
-    keypad.x + ((ROWS[row].indexOf(key) + 0.5) * keypad.width) / 4,
-    keypad.y + ((row + 0.5) * keypad.height) / 5,
-  ];
+export const place = (testID, rect) => places.set(testID, rect);
+export const rectOf = (testID) => places.get(testID) ?? ELSEWHERE;
+
+export function placeKeys(top = 350) {
+  const keypads = { 'key-': ROWS, 'line-key-': ROWS, 'amount-key-': AMOUNT_ROWS };
+  for (const [prefix, rows] of Object.entries(keypads)) {
+    rows.forEach((keys, row) =>
+      keyIds(keys, prefix).forEach((testID, column) =>
+        place(testID, { x: 8 + 95 * column, y: top + 86 * row, width: 87, height: 78 })
+      )
+    );
+  }
 }
 
-export function measureKeypadAt({ x, y, width, height } = KEYPAD) {
-  View.prototype.measure.mockImplementation((report) => report(0, 0, width, height, x, y));
+beforeEach(() => {
+  places.clear();
+  down.clear();
+  responder = null;
+  placeKeys();
+  place('app', { x: 0, y: 0, width: 10, height: 10 });
+  View.prototype.measure.mockImplementation(function (report) {
+    const { x, y, width, height } = rectOf(this.props.testID);
+    report(0, 0, width, height, x, y);
+  });
+});
+
+/** The props of a view and of those around it, from the inside out. */
+function pathOf(view) {
+  if (!view) return [];
+  return [...(typeof view.type === 'string' ? [view.props] : []), ...pathOf(view.parent)];
 }
 
-function touchEvent(identifier, [pageX, pageY]) {
-  const changedTouches = [{ identifier, pageX, pageY }];
-  return { nativeEvent: { changedTouches, touches: changedTouches } };
+function takeResponder(props, event) {
+  const blocksScrolling = props.onResponderGrant?.(event) === true;
+  responder?.props.onResponderTerminate?.(event);
+  responder = { props, blocksScrolling };
 }
 
-/** Every touch arrives at the root, whichever view the platform first sent it to. */
-export function touch(phase, identifier, place, [dx, dy] = [0, 0]) {
-  const [x, y] = typeof place === 'string' ? centreOf(place) : place;
-  act(() => control('app').props[`onTouch${phase}`](touchEvent(identifier, [x + dx, y + dy])));
+/** Sends an event as React Native does: the responder is settled first, and then it bubbles. */
+function send(phase, finger) {
+  const touchOf = ({ identifier, pageX, pageY }) => ({
+    identifier,
+    pageX,
+    pageY,
+    timestamp: finger.time ?? performance.now(),
+  });
+  const touches = [...down.values()].map(touchOf);
+  const event = { nativeEvent: { changedTouches: [touchOf(finger)], touches } };
+  const mayTake = phase === 'Move' || (!responder && !finger.stopsList);
+  const taker = mayTake && finger.path.find((props) => props[`on${phase}ShouldSetResponder`]?.());
+  act(() => {
+    if (taker && taker !== responder?.props) takeResponder(taker, event);
+    finger.path.forEach((props) => props[`onTouch${phase}`]?.(event));
+  });
+  if (down.size === 0) responder = null;
 }
 
-export async function tapAt(place, afterMs = 100) {
-  await wait(afterMs);
-  touch('Start', 0, place);
-  touch('End', 0, place);
-}
+/** Lands a finger on a view's centre, or that far from it. 'app' is a place with no control. */
+export function land(testID, [across, downwards] = [0, 0], options = {}) {
+  const { x, y, width, height } = rectOf(testID);
+  const [first] = down.values();
+  const finger = {
+    ...options,
+    identifier: [0, 1, 2].find((free) => !down.has(free)),
+    pageX: x + width / 2 + across,
+    pageY: y + height / 2 + downwards,
+    // Android sends later fingers to the view under the first.
+    path:
+      Platform.OS === 'android' && first ? first.path : pathOf(screen.getAllByTestId(testID)[0]),
+  };
+  down.set(finger.identifier, finger);
+  send('Start', finger);
 
-/** Lands a finger on a control that is not a key, and gives the function that lifts it. */
-export function landOn(testID, place) {
-  const { props } = screen.getAllByTestId(testID)[0];
-  const { onPress } = props.onStartShouldSetResponder.testOnly_pressabilityConfig();
-  const event = touchEvent(1, place);
-  act(() => [props, control('app').props].forEach(({ onTouchStart }) => onTouchStart(event)));
-  return async () => {
-    act(() => onPress(touchEvent(1, place)));
-    touch('End', 1, place);
-    await wait();
+  function end(phase) {
+    down.delete(finger.identifier);
+    send(phase, finger);
+  }
+  return {
+    move(byX, byY = 0) {
+      finger.pageX += byX;
+      finger.pageY += byY;
+      send('Move', finger);
+      return this;
+    },
+    /** The scroll view around it has begun to scroll. */
+    scroll() {
+      act(() => takeResponder({}));
+      return this;
+    },
+    lift: () => end('End'),
+    cancel: () => end('Cancel'),
+    /** Lifts with no event, as from a view that has been removed. */
+    vanish: () => end('Unheard'),
   };
 }
 
-export async function tapOn(testID, place, afterMs = 100) {
+export async function tap(testID, afterMs = 100, offset = undefined) {
   await wait(afterMs);
-  await landOn(testID, place)();
+  land(testID, offset).lift();
 }
+
+/** Whether a native scroll view must leave the fingers that are down alone. */
+export const isScrollingBlocked = () =>
+  responder.blocksScrolling || responder.props.testID === 'app';

@@ -1,79 +1,81 @@
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet, type PointerEvent, type View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { LargeTarget } from '@/components/LargeTarget';
+import type { Control } from '@/services/press';
 import { useStore } from '@/store';
-import { faceOf, paint, radius, useLook } from '@/theme';
+import { activate } from '@/store/activate';
+import type { KeypadActions } from '@/store/keypadActions';
+import { faceOf, highlightOf, paint, radius, useLook } from '@/theme';
 import type { Size } from '@/types/geometry';
 import type { HighlightLevel } from '@/types/settings';
 
-import { KeyHighlightLayer, type KeyHighlight } from './KeyHighlightLayer';
 import { KeyLabel } from './KeyLabel';
-import type { KeypadController } from './keypadController';
 import type { KeySpec } from './keySpec';
 
 interface KeyProps<Action> {
   spec: KeySpec<Action>;
-  controller: KeypadController<Action>;
+  actions: KeypadActions<Action>;
+  /** The keypad's list of its keys, to which this one adds itself. */
+  controls: Map<Action, Control>;
   size: Size;
+  gap: number;
   level: HighlightLevel;
-  testID: string;
+  testIDPrefix: string;
 }
-
-const MOUSE = 'mouse';
 
 // This trait gives VoiceOver users touch typing; elsewhere it would hide that keys are buttons.
 const ROLE = Platform.OS === 'ios' ? 'keyboardkey' : 'button';
 
 function KeyView<Action>(props: KeyProps<Action>): ReactElement {
-  const { spec, controller, size, level, testID } = props;
-  const { tracker, enter, mountedKeys } = controller;
+  const { spec, actions, controls, size, gap, level, testIDPrefix } = props;
+  const { action, held } = spec;
   const isPending = useStore((state) => spec.selectIsPending?.(state) ?? false);
   const face = faceOf(useLook().theme, isPending ? 'pending' : spec.kind);
-  const highlight = useRef<KeyHighlight>(null);
-  const control = useRef<View>(null);
+  const { ring, fill } = highlightOf(face, level);
+  const view = useRef<View>(null);
+  const ringView = useRef<View>(null);
+
+  const control: Control = {
+    view,
+    highlight: {
+      view: ringView,
+      accepted: { opacity: 1, borderStyle: 'solid', backgroundColor: fill },
+      refused: { opacity: 1, borderStyle: 'dashed', backgroundColor: 'transparent' },
+      hidden: { opacity: 0 },
+    },
+    onPress: () => actions.press(action),
+    onHold: held && (() => actions.press(held.action)),
+    wouldRefuse: () => actions.wouldRefuse(action),
+    keypadID: testIDPrefix,
+    hitSlop: gap / 2,
+  };
 
   useEffect(() => {
-    mountedKeys.set(spec.action, { control, highlight });
-  }, [mountedKeys, spec.action]);
-
-  function landMouse({ nativeEvent }: PointerEvent): void {
-    if (nativeEvent.pointerType === MOUSE && nativeEvent.button === 0) tracker.land(MOUSE, spec);
-  }
-
-  // Fingers never reach this: it is a mouse's click, a keyboard, or assistive technology.
-  function click(): void {
-    if (tracker.keyUnder(MOUSE) === spec) tracker.lift(MOUSE);
-    else enter(spec);
-  }
+    controls.set(action, control);
+  });
 
   // A pending operator changes shape. A line under it would turn + into ± and − into =.
   const isRound = !isPending && (spec.kind === 'operator' || spec.kind === 'primary');
   const borderRadius = isRound ? Math.min(size.width, size.height) / 2 : radius.large;
+  const ringStyle = { borderWidth: ring, borderColor: face.ink, backgroundColor: fill };
   return (
     <LargeTarget
       accessibilityRole={ROLE}
-      ref={control}
-      testID={testID}
+      control={control}
+      testID={testIDPrefix + spec.name}
       label={spec.label}
       accessibilityState={{ selected: isPending }}
       aria-current={isPending || undefined}
       // VoiceOver reads an action's name, and TalkBack its label.
-      accessibilityActions={spec.held && [{ name: spec.held.label, label: spec.held.label }]}
-      onAccessibilityAction={spec.held && (() => enter(spec, true))}
-      onPress={click}
-      // Or VoiceOver and Switch Control would send a touch, and be filtered like a finger.
-      onAccessibilityTap={() => enter(spec)}
-      onPointerDown={landMouse}
-      onPointerLeave={() => tracker.cancel(MOUSE)}
+      accessibilityActions={held && [{ name: held.label, label: held.label }]}
+      onAccessibilityAction={held && (() => activate(control, control.onHold!))}
       style={[styles.key, size, paint(face), { borderRadius }]}
     >
-      <KeyHighlightLayer
-        ref={highlight}
-        testID={`highlight-${testID}`}
-        face={face}
-        level={level}
-        borderRadius={borderRadius}
+      <View
+        ref={ringView}
+        testID={`highlight-${testIDPrefix}${spec.name}`}
+        style={[styles.ring, ringStyle, { borderRadius }]}
       />
       <KeyLabel spec={spec} keySize={size} color={face.ink} />
     </LargeTarget>
@@ -84,4 +86,5 @@ export const Key = memo(KeyView) as typeof KeyView;
 
 const styles = StyleSheet.create({
   key: { alignItems: 'center', justifyContent: 'center' },
+  ring: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
 });

@@ -1,18 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useHands } from '@/hooks/useHands';
 import { useHardwareKeyboard } from '@/hooks/useHardwareKeyboard';
-import { useKeypadTouches } from '@/hooks/useKeypadTouches';
 import type { KeypadLayout } from '@/services/layout';
+import { activeKeypads, type Control } from '@/services/press';
 import { useStore } from '@/store';
 import { showRefusal } from '@/store/feedback';
 import type { KeypadActions } from '@/store/keypadActions';
 import { useLook } from '@/theme';
 
 import { Key } from './Key';
-import { createKeypadController } from './keypadController';
 import { createKeypadKeyboard } from './keypadKeyboard';
 import type { KeyRows } from './keySpec';
 
@@ -23,15 +21,6 @@ interface KeypadProps<Action> {
   testIDPrefix: string;
 }
 
-// The keypad holds every touch, so that neither a key's own Pressable, a scroll view nor a
-// browser's long-press menu takes one from the press tracker.
-const HOLD_TOUCHES = {
-  onStartShouldSetResponderCapture: () => true,
-  onResponderGrant: () => true,
-  onResponderTerminationRequest: () => false,
-  onContextMenu: (event: Event) => event.preventDefault(),
-};
-
 function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
   const { rows, actions, layout, testIDPrefix } = props;
   const { gap } = layout;
@@ -40,20 +29,21 @@ function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
   const isBehindDialog = useStore(({ question }) => question !== null);
   const isInView = useIsFocused();
   const isActive = isInView && !isBehindDialog;
-  const view = useRef<View>(null);
-  const hands = useHands();
-  const controller = useMemo(() => createKeypadController(actions, hands), [actions, hands]);
+  const [controls] = useState(() => new Map<Action, Control>());
   const keyboard = useMemo(
-    () => createKeypadKeyboard({ rows, actions, controller, format: numberFormat }),
-    [rows, actions, controller, numberFormat]
+    () => createKeypadKeyboard({ rows, actions, controls, format: numberFormat }),
+    [rows, actions, controls, numberFormat]
   );
 
-  useKeypadTouches(isActive, controller, { view, rows, gap });
+  useEffect(() => {
+    if (isActive) activeKeypads.add(controls);
+    return () => void activeKeypads.delete(controls);
+  }, [isActive, controls]);
   useHardwareKeyboard(isActive, keyboard);
   useEffect(() => (isInView ? () => showRefusal(null) : undefined), [isInView]);
 
   return (
-    <View {...HOLD_TOUCHES} ref={view} collapsable={false} style={[styles.keypad, { gap }]}>
+    <View style={[styles.keypad, { gap }]}>
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={[styles.row, { gap }]}>
           {row.map((spec, column) =>
@@ -63,10 +53,12 @@ function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
               <Key
                 key={spec.name}
                 spec={spec}
-                controller={controller}
+                actions={actions}
+                controls={controls}
                 size={layout.key}
+                gap={gap}
                 level={level}
-                testID={testIDPrefix + spec.name}
+                testIDPrefix={testIDPrefix}
               />
             )
           )}

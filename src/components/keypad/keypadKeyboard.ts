@@ -6,22 +6,22 @@ import {
   type KeyMeaning,
 } from '@/services/keyboard';
 import type { Entry, NumberFormat } from '@/services/numbers';
-import type { PressOutcome } from '@/store/feedback';
+import type { Control, PressOutcome } from '@/services/press';
+import { activate } from '@/store/activate';
 import type { KeypadActions } from '@/store/keypadActions';
 
-import type { KeypadController } from './keypadController';
 import type { KeyRows, KeySpec } from './keySpec';
 
 interface KeyboardTarget<Action> {
   readonly rows: KeyRows<Action>;
   readonly actions: KeypadActions<Action>;
-  readonly controller: KeypadController<Action>;
+  readonly controls: ReadonlyMap<Action, Control>;
   readonly format: NumberFormat;
 }
 
 /** Works a keypad from a hardware keyboard. */
 export function createKeypadKeyboard<Action>(target: KeyboardTarget<Action>): HardwareKeyHandlers {
-  const { rows, actions, controller, format } = target;
+  const { rows, actions, controls, format } = target;
   const keys = rows.flat().filter((key) => key !== null);
   // Holds only while the entry is the one that this keyboard left.
   let grouped: { readonly typedAs: string; readonly entry: Entry | null } | null = null;
@@ -47,7 +47,7 @@ export function createKeypadKeyboard<Action>(target: KeyboardTarget<Action>): Ha
   }
 
   const controlOf = (key?: KeySpec<Action> | null): HTMLElement | null | undefined =>
-    key && (controller.mountedKeys.get(key.action)?.control.current as unknown as HTMLElement);
+    key && (controls.get(key.action)?.view.current as unknown as HTMLElement);
 
   return {
     onCopy: actions.copy,
@@ -55,9 +55,10 @@ export function createKeypadKeyboard<Action>(target: KeyboardTarget<Action>): Ha
     onKey(hardwareKey, isRepeat) {
       const meaning = readHardwareKey(hardwareKey, format);
       const key = meaning && keyFor(meaning);
-      if (key && !isRepeat) controller.respond(press(meaning, key), key);
+      const highlight = key && controls.get(key.action)?.highlight;
+      if (key && !isRepeat) activate({ highlight }, () => press(meaning, key));
       // The converter's Clear is not one of its keys.
-      else if (meaning === 'clear' && !isRepeat) controller.respond(actions.press(meaning));
+      else if (meaning === 'clear' && !isRepeat) activate({}, () => actions.press(meaning));
       return key !== undefined || meaning === 'clear' || meaning === 'spacer';
     },
 

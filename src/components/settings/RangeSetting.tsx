@@ -8,59 +8,47 @@ import { announcements } from '@/services/announcements';
 import { announce } from '@/services/feedback';
 import type { SettingRange } from '@/services/settings';
 import { useStore } from '@/store';
+import { previewSetting, usePreviewedSetting, type RangeName } from '@/store/sliderPreview';
 import { space } from '@/theme';
 
-import { RangeTitle, SteadyRangeTitle } from './RangeTitle';
+import { RangeTitle } from './RangeTitle';
 import { SETTING_TITLES, valueInWords } from './settingWords';
-import { SliderTrack } from './SliderTrack';
+import { StepSlider } from './StepSlider';
 
 interface RangeSettingProps {
-  name: 'fontScale' | 'feedbackMs';
+  name: RangeName;
   range: SettingRange;
 }
 
-const ARROW_STEPS: Record<string, number> = {
-  ArrowRight: 1,
-  ArrowUp: 1,
-  ArrowLeft: -1,
-  ArrowDown: -1,
-};
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
 /** A slider, between − and + buttons for those who find dragging hard. */
 export function RangeSetting({ name, range }: RangeSettingProps): ReactElement {
-  const value = useStore(({ settings }) => settings[name]);
+  const value = usePreviewedSetting(name);
   const changeSetting = useStore((state) => state.changeSetting);
   const title = SETTING_TITLES[name];
-  const Title = name === 'fontScale' ? SteadyRangeTitle : RangeTitle;
   // Zero is the widest digit.
   const longestValue = valueInWords(name, range.max).replace(/\d/g, '0');
 
-  // Screen readers take only whole numbers, so the slider counts steps.
   const positionOf = (amount: number): number => Math.round((amount - range.min) / range.step);
   const lastPosition = positionOf(range.max);
 
-  function moveTo(position: number): number {
+  function valueAt(position: number): number {
     const steps = Math.max(0, Math.min(lastPosition, position));
-    const next = Number((range.min + steps * range.step).toFixed(2));
+    return Number((range.min + steps * range.step).toFixed(2));
+  }
+
+  function stepAndSay(steps: number): void {
+    const next = valueAt(positionOf(useStore.getState().settings[name]) + steps);
     changeSetting(name, next);
-    return next;
+    announce(announcements.settingValue(valueInWords(name, next)));
   }
 
-  const step = (by: number): number => moveTo(positionOf(useStore.getState().settings[name]) + by);
-  const stepAndSay = (by: number): void =>
-    announce(announcements.settingValue(valueInWords(name, step(by))));
-
-  function onKeyDown(event: KeyboardEvent): void {
-    const by = ARROW_STEPS[event.key];
-    if (!by) return;
-    event.preventDefault();
-    step(by);
-  }
+  // The text size changes its own title, which must not move the controls under the finger.
+  const isTitleBelow = name === 'fontScale';
+  const titleLine = <RangeTitle title={title} value={valueInWords(name, value)} longestValue={longestValue} />;
 
   return (
     <View style={styles.field}>
-      <Title title={title} value={valueInWords(name, value)} longestValue={longestValue} />
+{!isTitleBelow && titleLine}
       <View style={styles.controls}>
         <ActionButton
           testID={`${name}-down`}
@@ -69,29 +57,17 @@ export function RangeSetting({ name, range }: RangeSettingProps): ReactElement {
           icon={Minus}
           onPress={() => stepAndSay(-1)}
         />
-        <View
-          {...{ onKeyDown }}
-          accessible
-          tabIndex={0}
-          accessibilityRole="adjustable"
-          aria-label={title}
-          aria-valuemin={0}
-          aria-valuemax={lastPosition}
-          aria-valuenow={positionOf(value)}
-          aria-valuetext={valueInWords(name, value)}
-          accessibilityActions={ADJUST_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            step(nativeEvent.actionName === 'increment' ? 1 : -1)
+        <StepSlider
+          testID={`${name}-slider`}
+          label={title}
+          valueInWords={valueInWords(name, value)}
+          position={positionOf(value)}
+          lastPosition={lastPosition}
+          onPreview={(position) =>
+            previewSetting(name, position === null ? undefined : valueAt(position))
           }
-          style={styles.slider}
-        >
-          <SliderTrack
-            testID={`${name}-slider`}
-            position={positionOf(value)}
-            lastPosition={lastPosition}
-            onMove={moveTo}
-          />
-        </View>
+          onChange={(position) => changeSetting(name, valueAt(position))}
+        />
         <ActionButton
           testID={`${name}-up`}
           label={`Increase ${title.toLowerCase()}`}
@@ -100,6 +76,7 @@ export function RangeSetting({ name, range }: RangeSettingProps): ReactElement {
           onPress={() => stepAndSay(1)}
         />
       </View>
+{isTitleBelow && titleLine}
     </View>
   );
 }
@@ -107,5 +84,4 @@ export function RangeSetting({ name, range }: RangeSettingProps): ReactElement {
 const styles = StyleSheet.create({
   field: { gap: space.small },
   controls: { flexDirection: 'row', gap: space.medium },
-  slider: { flex: 1 },
 });

@@ -2,11 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScaledText } from '@/components/ScaledText';
-import { useContentWidth } from '@/hooks/useContentWidth';
 import { widthInEm } from '@/services/layout';
 import { space, typeSize, useLook } from '@/theme';
-
-import { SteadyLine } from './SteadyLine';
 
 interface RangeTitleProps {
   title: string;
@@ -24,16 +21,6 @@ export function RangeTitle({ title, value, longestValue }: RangeTitleProps): Rea
         {value}
       </ScaledText>
     </View>
-  );
-}
-
-/** For the range that changes the size of its own title. */
-export function SteadyRangeTitle(props: RangeTitleProps): ReactElement {
-  const texts = [`${props.title}: ${props.longestValue}`];
-  return (
-    <SteadyLine texts={texts} size="body" width={useContentWidth() - space.tiny}>
-      <RangeTitle {...props} />
-    </SteadyLine>
   );
 }
 

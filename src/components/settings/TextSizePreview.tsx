@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { FittedNumber } from '@/components/FittedNumber';
 import { useContentWidth } from '@/hooks/useContentWidth';
+import { usePreviewedSetting } from '@/store/sliderPreview';
 import { radius, space, stroke, typeSize, useLook } from '@/theme';
 
 export function TextSizePreview(): ReactElement {
-  const { theme } = useLook();
+  const { theme, fontScale } = useLook();
+  const previewScale = usePreviewedSetting('fontScale') / fontScale;
   const width = useContentWidth() - 2 * (space.medium + stroke.medium);
   return (
     <View style={[styles.preview, { borderColor: theme.accent }]}>
@@ -15,7 +17,7 @@ export function TextSizePreview(): ReactElement {
         text="123.4"
         rounded={false}
         width={width}
-        baseSize={2 * typeSize.heading}
+        baseSize={2 * typeSize.heading * previewScale}
       />
     </View>
   );

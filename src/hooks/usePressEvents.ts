@@ -1,0 +1,59 @@
+// Hands a phone's touches and assistive clicks to the press path. The web has a twin of this file.
+import { useEffect } from 'react';
+import type { GestureResponderEvent, ViewProps } from 'react-native';
+
+import { isOnControl, keyAt, type Control, type TimedPoint } from '@/services/press';
+import { activate, recogniser } from '@/store/activate';
+
+function forEachTouch(
+  { nativeEvent }: GestureResponderEvent,
+  handle: (id: string, point: TimedPoint) => void
+): void {
+  for (const { identifier, pageX, pageY, timestamp } of nativeEvent.changedTouches) {
+    handle(identifier, { x: pageX, y: pageY, time: timestamp });
+  }
+}
+
+function land(event: GestureResponderEvent, controlAt: typeof keyAt): void {
+  forEachTouch(event, (id, point) => recogniser.land(id, point, controlAt(point)));
+}
+
+/** The props that make a view a control. */
+export function pressProps(control: Control): ViewProps & { onClick: () => void } {
+  const click = (): void => void activate(control, control.onPress);
+  return {
+    // A list keeps the responder from a finger that only stops it, and takes it when it scrolls.
+    onStartShouldSetResponder: () => true,
+    onResponderGrant(event) {
+      if (event.nativeEvent.touches.length === 1) land(event, () => control);
+      // True keeps Android's scroll view from taking a finger that drifts on a key.
+      return control.keypadID !== undefined;
+    },
+    onResponderTerminate() {
+      if (!recogniser.isDragging()) recogniser.dropAll();
+    },
+    // Android sends later fingers to the view under the first, wherever they land.
+    onTouchStart: (event) =>
+      event.nativeEvent.touches.length > 1 &&
+      land(event, (point) => (isOnControl(control, point) ? control : undefined)),
+    // Android's keyboards and assistive technology click a focusable view.
+    focusable: true,
+    onClick: click,
+    // Without this, VoiceOver and Switch Control would send a touch that looks like a finger's.
+    onAccessibilityTap: click,
+  };
+}
+
+/** The props for the app's root view, which hears every touch. */
+export function usePressEvents(): ViewProps {
+  useEffect(() => recogniser.reset, []);
+  return {
+    onTouchStart: (event) => land(event, keyAt),
+    onTouchMove: (event) => forEachTouch(event, recogniser.move),
+    onTouchEnd: (event) => forEachTouch(event, recogniser.lift),
+    onTouchCancel: (event) => forEachTouch(event, recogniser.cancel),
+    // A scroll view leaves a drag alone while a view above it is the responder.
+    onMoveShouldSetResponder: recogniser.isDragging,
+    onResponderTerminate: recogniser.dropAll,
+  };
+}
