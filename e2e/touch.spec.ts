@@ -86,7 +86,13 @@ for (const [way, drift] of [
 
 for (const [way, moves] of [
   ['scrolls a little', [[0, 24]]],
-  ['strokes sideways', [[40, 0], [40, 0]]],
+  [
+    'strokes sideways',
+    [
+      [40, 0],
+      [40, 0],
+    ],
+  ],
 ]) {
   test(`a finger that ${way} does not turn the switch under it`, async ({ app, page }) => {
     await app.open();

@@ -5,9 +5,6 @@ import { providerReply } from '../../src/__tests__/support/providerReply';
 
 export { expect };
 
-// expo-audio leaves this rejection unhandled when sounds are turned off just as a click starts.
-const CLICK_CUT_SHORT = /^The play\(\) request was interrupted/;
-
 const DOUBLE_CLICK_MS = 510;
 
 const isTypingOn = (lastID, id) => id === lastID && /key-(\d|backspace)$/.test(id);
@@ -62,9 +59,9 @@ export const test = base.extend({
       click,
       settle,
       async scrollTo(id) {
- await get(id).evaluate(centreInView);
- await settle();
-},
+        await get(id).evaluate(centreInView);
+        await settle();
+      },
       type: (keys, prefix) => click(...keyIds(keys, prefix)),
       shows: (id, text) => expect(get(id)).toHaveText(text),
       async open(settings = {}) {
@@ -78,6 +75,6 @@ export const test = base.extend({
         await get('key-1').waitFor();
       },
     });
-    expect(errors.filter((message) => !CLICK_CUT_SHORT.test(message))).toEqual([]);
+    expect(errors).toEqual([]);
   },
 });

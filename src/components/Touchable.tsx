@@ -12,8 +12,6 @@ export interface TouchableProps extends Omit<LargeTargetProps, 'control'> {
   onHold?: () => void;
   /** For a button that a second tap would undo, as it would a switch. */
   ignoresDoubleTap?: boolean;
-  /** @deprecated Use `ignoresDoubleTap`. */
-  flips?: boolean;
   ref?: RefObject<View | null>;
 }
 
@@ -22,8 +20,7 @@ export function Touchable({
   onPress,
   onHold,
   role = 'button',
-  flips,
-  ignoresDoubleTap = flips || role === 'switch' || role === 'checkbox',
+  ignoresDoubleTap = role === 'switch' || role === 'checkbox',
   ref,
   ...props
 }: TouchableProps): ReactElement {

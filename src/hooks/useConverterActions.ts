@@ -8,6 +8,7 @@ import { useStore } from '@/store';
 import { giveFeedback, refused, type PressOutcome } from '@/store/feedback';
 import type { KeypadActions } from '@/store/keypadActions';
 import { pasteIntoConverter } from '@/store/paste';
+import { resumeTyping } from '@/store/typing';
 
 import { useCopy } from './useCopy';
 import { useWording } from './useWording';
@@ -49,7 +50,10 @@ export function useConverterActions(): ConverterActions {
     return {
       press: (key) => (key === 'clear' ? clear() : enter(key)),
       swap,
-      clear: () => giveFeedback(clear()),
+      clear() {
+        resumeTyping();
+        giveFeedback(clear());
+      },
       wouldRefuse: (key) => 'refusal' in editEntry(getState().converter.amount, key),
       entry: () => getState().converter.amount,
       copy: () => void copy(convert(getState().converter, getState().snapshot.rates).decimalText),

@@ -14,10 +14,13 @@ function isShortcut(event: KeyboardEvent): boolean {
   return (event.ctrlKey || event.metaKey || event.altKey) && !event.getModifierState('AltGraph');
 }
 
-// Text that the user has selected is the browser's to copy.
-function isCopy({ key, code, altKey, shiftKey }: KeyboardEvent): boolean {
-  const isC = /^[a-z]$/i.test(key) ? key.toLowerCase() === 'c' : code === 'KeyC';
-  return isC && !altKey && !shiftKey && !window.getSelection()?.toString();
+/** Ctrl or Cmd with a letter. A keyboard with no Latin letters goes by the key's place. */
+function isCommand(
+  { key, code, altKey, shiftKey, repeat }: KeyboardEvent,
+  letter: string
+): boolean {
+  const isLetter = /^[a-z]$/i.test(key) ? key.toUpperCase() === letter : code === `Key${letter}`;
+  return isLetter && !altKey && !shiftKey && !repeat;
 }
 
 // The dialog closes as Escape is released, which must not undo the press that opened it.
@@ -30,7 +33,7 @@ function swallowNextKeyUp(): void {
 
 export function useHardwareKeyboard(
   isActive: boolean,
-  { onKey, onArrow, onCopy }: HardwareKeyHandlers
+  { onKey, onArrow, onCopy, onPaste }: HardwareKeyHandlers
 ): void {
   // A control that has the focus only because it was clicked, or that typing has moved on from.
   const idleControl = useRef<Element | null>(null);
@@ -44,7 +47,12 @@ export function useHardwareKeyboard(
 
     function onKeyDown(event: KeyboardEvent): void {
       const focused = document.activeElement;
-      if (isShortcut(event)) return isCopy(event) && !event.repeat ? onCopy?.() : undefined;
+      if (isShortcut(event)) {
+        // Text that the user has selected is the browser's to copy.
+        if (isCommand(event, 'C') && !window.getSelection()?.toString()) onCopy?.();
+        if (isCommand(event, 'V')) onPaste?.();
+        return;
+      }
 
       const arrow = ARROWS[event.key];
       if (arrow || event.key === 'Tab') idleControl.current = null;
@@ -69,5 +77,5 @@ export function useHardwareKeyboard(
       window.removeEventListener('pointerdown', onPointerDown, true);
       window.removeEventListener('keydown', onKeyDown, true);
     };
-  }, [isActive, onKey, onArrow, onCopy]);
+  }, [isActive, onKey, onArrow, onCopy, onPaste]);
 }

@@ -7,19 +7,22 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { CrashScreen } from '@/components/CrashScreen';
 import { RootSizeListener } from '@/components/RootSizeListener';
 import { LEFT_TO_RIGHT } from '@/components/leftToRight';
-import { Toast } from '@/components/Toast';
 import { usePageStyle } from '@/hooks/usePageStyle';
 import { usePressEvents } from '@/hooks/usePressEvents';
 import { useRateRefresh } from '@/hooks/useRateRefresh';
 import { useSoundAndSpeech } from '@/hooks/useSoundAndSpeech';
 import { useSystemMotion } from '@/hooks/useSystemMotion';
+import { useToastTimer } from '@/hooks/useToastTimer';
+import { cancelEdit } from '@/services/calculator';
 import { useStore } from '@/store';
 import { useLook } from '@/theme';
 
 import { Routes } from './Routes';
 
-function dropNotices(): void {
-  const { closeQuestion, hideToast } = useStore.getState();
+/** Whatever was open may be what failed to draw. */
+function closeEverything(): void {
+  const { applyStep, closeQuestion, hideToast } = useStore.getState();
+  applyStep(cancelEdit);
   closeQuestion();
   hideToast();
 }
@@ -32,6 +35,7 @@ export function Shell(): ReactElement {
   useRateRefresh();
   useSoundAndSpeech();
   useSystemMotion();
+  useToastTimer();
 
   return (
     <View
@@ -43,9 +47,8 @@ export function Shell(): ReactElement {
       <RootSizeListener />
       <StatusBar style={theme.isLight ? 'dark' : 'light'} />
 
-      <ErrorBoundary FallbackComponent={CrashScreen} onReset={dropNotices}>
+      <ErrorBoundary FallbackComponent={CrashScreen} onReset={closeEverything}>
         <Routes />
-        <Toast />
         <ConfirmDialog />
       </ErrorBoundary>
     </View>

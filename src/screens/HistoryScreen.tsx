@@ -40,7 +40,8 @@ export function HistoryScreen(): ReactElement {
         <FlatList
           data={history}
           renderItem={({ item }) => <HistoryRow entry={item} onRecall={recall} />}
-          initialNumToRender={7}
+          alwaysBounceVertical={false}
+          initialNumToRender={5}
           windowSize={7}
           contentContainerStyle={useColumnStyle()}
           ListHeaderComponent={

@@ -12,7 +12,7 @@ export function ProfilesScreen(): ReactElement {
   const navigation = useNavigation();
   return (
     <TitledScreen title="Profiles" onBack={navigation.goBack}>
-      <ScrollView>
+      <ScrollView alwaysBounceVertical={false}>
         <View role="radiogroup" aria-label="Profiles" style={useColumnStyle(space.medium)}>
           {ACCESS_PROFILES.map((profile) => (
             <ProfileChoice key={profile} profile={profile} />

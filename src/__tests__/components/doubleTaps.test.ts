@@ -21,13 +21,16 @@ describe('a second tap in the same place', () => {
     [0, 500, '0'],
     [600, 1099, '250'],
     [600, 1100, '0'],
-  ])('on → Convert, with a guard of %i, after %i ms leaves %s', async (repeatGuardMs, ms, amount) => {
-    await launch({ repeatGuardMs });
-    await type('250');
-    await tap('key-convert');
-    await tap('amount-key-0', ms);
-    expect(textOf('converter-amount')).toBe(amount);
-  });
+  ])(
+    'on → Convert, with a guard of %i, after %i ms leaves %s',
+    async (repeatGuardMs, ms, amount) => {
+      await launch({ repeatGuardMs });
+      await type('250');
+      await tap('key-convert');
+      await tap('amount-key-0', ms);
+      expect(textOf('converter-amount')).toBe(amount);
+    }
+  );
 
   test('counts if it is somewhere else', async () => {
     await launch();
@@ -80,7 +83,10 @@ describe('a second tap in the same place', () => {
     place('dialog-confirm', rectOf('key-clear'));
     await tap('key-clear');
     await tap('dialog-confirm');
-    expect(liveStyleOf('dialog-confirm')).toMatchObject({ outlineStyle: 'dashed', outlineWidth: 5 });
+    expect(liveStyleOf('dialog-confirm')).toMatchObject({
+      outlineStyle: 'dashed',
+      outlineWidth: 5,
+    });
     await wait(300);
     expect(liveStyleOf('dialog-confirm').outlineWidth).toBe(0);
   });
@@ -92,14 +98,17 @@ describe('a second tap in the same place', () => {
     expect(textOf('from-currency')).toContain('EUR');
   });
 
-  test.each(['key-add', 'key-equals'])('on %s leaves the error that the first showed', async (key) => {
-    await launch();
-    await type('7/0');
-    for (const ms of [0, 120]) await tap(key, ms);
-    expect(textOf('calc-display')).toBe('Cannot divide by zero');
-    await tap(key, 380);
-    expect(textOf('calc-display')).toBe('0');
-  });
+  test.each(['key-add', 'key-equals'])(
+    'on %s leaves the error that the first showed',
+    async (key) => {
+      await launch();
+      await type('7/0');
+      for (const ms of [0, 120]) await tap(key, ms);
+      expect(textOf('calc-display')).toBe('Cannot divide by zero');
+      await tap(key, 380);
+      expect(textOf('calc-display')).toBe('0');
+    }
+  );
 });
 
 describe('Ignore repeated taps', () => {

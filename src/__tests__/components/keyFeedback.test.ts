@@ -141,7 +141,10 @@ describe('the highlight', () => {
     await type('5%%');
     await wait(20);
     expect(highlightOn('5')).toMatchObject({ borderStyle: 'solid', backgroundColor: '#474700' });
-    expect(highlightOn('percent')).toMatchObject({ borderStyle: 'dashed', backgroundColor: 'transparent' });
+    expect(highlightOn('percent')).toMatchObject({
+      borderStyle: 'dashed',
+      backgroundColor: 'transparent',
+    });
   });
 
   test.each([

@@ -2,7 +2,16 @@ import { act } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { control, highlightOn, launch, liveStyleOf, press, textOf, type, wait } from '../support/app';
+import {
+  control,
+  highlightOn,
+  launch,
+  liveStyleOf,
+  press,
+  textOf,
+  type,
+  wait,
+} from '../support/app';
 import { isScrollingBlocked, land, place, placeKeys, rectOf, tap } from '../support/fingers';
 import { keyIds } from '../support/keyIds';
 

@@ -20,11 +20,14 @@ describe.each([
   ['finger', fingerOn],
   ['assistive click', clickOn],
 ])('by %s', (way, handOn) => {
-  test.each(pressCases(way))('$title', async ({ path, testID, settings, act, shownIn, expected }) => {
-    await launch(settings);
-    await press(...path);
-    await act(handOn(testID));
-    await wait();
-    expect(textOf(shownIn)).toMatch(expected);
-  });
+  test.each(pressCases(way))(
+    '$title',
+    async ({ path, testID, settings, act, shownIn, expected }) => {
+      await launch(settings);
+      await press(...path);
+      await act(handOn(testID));
+      await wait();
+      expect(textOf(shownIn)).toMatch(expected);
+    }
+  );
 });

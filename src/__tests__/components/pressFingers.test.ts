@@ -8,16 +8,19 @@ import { land, place, rectOf, tap } from '../support/fingers';
 test.each([
   [0, 1],
   [1, 0],
-])('overlapping taps count in the order they landed when finger %i lifts first', async (...order) => {
-  await launch();
-  const fingers = [land('key-7'), land('key-8')];
-  fingers[0].move(-10);
-  fingers[1].move(10);
-  for (const index of order) fingers[index].lift();
-  expect(textOf('calc-display')).toBe('78');
-  expect(spoken()).toEqual(['7', '78']);
-  expect(impactAsync).toHaveBeenCalledTimes(2);
-});
+])(
+  'overlapping taps count in the order they landed when finger %i lifts first',
+  async (...order) => {
+    await launch();
+    const fingers = [land('key-7'), land('key-8')];
+    fingers[0].move(-10);
+    fingers[1].move(10);
+    for (const index of order) fingers[index].lift();
+    expect(textOf('calc-display')).toBe('78');
+    expect(spoken()).toEqual(['7', '78']);
+    expect(impactAsync).toHaveBeenCalledTimes(2);
+  }
+);
 
 test("the converter's overlapping taps say each amount, and the result once after a pause", async () => {
   await launch();

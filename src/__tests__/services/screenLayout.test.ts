@@ -1,6 +1,16 @@
 import * as fc from 'fast-check';
 
-import { fitDisplay, fitNumber, fitWords, heightOf, layOutCalculator, layOutConverter, layOutWindow, messageHeight, numberHeight } from '@/services/layout';
+import {
+  fitDisplay,
+  fitNumber,
+  fitWords,
+  heightOf,
+  layOutCalculator,
+  layOutConverter,
+  layOutWindow,
+  messageHeight,
+  numberHeight,
+} from '@/services/layout';
 import { localise } from '@/services/numbers';
 
 import { amount, anyFormat, digitCount, expression, widthOf } from '../support/amounts';
@@ -34,7 +44,12 @@ function expectNumberRules(text, fits, width) {
 
 const shownAmount = fc.tuple(fc.constantFrom('', '≈'), amount).map((parts) => parts.join(''));
 const note = fc.oneof(
-  fc.constantFrom(null, 'New sum', 'Already has a decimal mark', '100 numbers is the limit. Press = first'),
+  fc.constantFrom(
+    null,
+    'New sum',
+    'Already has a decimal mark',
+    '100 numbers is the limit. Press = first'
+  ),
   shownAmount.map((number) => `Only ${number} is divided`)
 );
 const content = fc.oneof(
@@ -58,13 +73,25 @@ test('in any window and at any text size, all that the display holds is whole an
       const statusHeight = Math.max(room.statusHeight, messageHeight(words, noteWidth, format));
       const fits = SCALES.map((scale) => ({
         ...fitDisplay(room, { ...held, number, statusHeight }, scale, format),
-        note: fitWords(words, { width: noteWidth, height: statusHeight, fontSize: room.base.words * scale }, format),
+        note: fitWords(
+          words,
+          { width: noteWidth, height: statusHeight, fontSize: room.base.words * scale },
+          format
+        ),
       }));
 
-      expectRules({ positive: fits.every((fit) => [fit.number, fit.sum, fit.note].every(({ fontSize }) => fontSize > 0)) });
+      expectRules({
+        positive: fits.every((fit) =>
+          [fit.number, fit.sum, fit.note].every(({ fontSize }) => fontSize > 0)
+        ),
+      });
       if (!isFullWindow(window)) return;
 
-      expectNumberRules(number, fits.map((fit) => fit.number), room.width - fits[0].numberIndent);
+      expectNumberRules(
+        number,
+        fits.map((fit) => fit.number),
+        room.width - fits[0].numberIndent
+      );
       const from100 = fits.slice(SCALES.indexOf(1));
       expectRules({
         'sum never smaller': rises(fits.map((fit) => fit.sum.fontSize)),
@@ -72,11 +99,16 @@ test('in any window and at any text size, all that the display holds is whole an
         'note of 20': from100.every((fit) => fit.note.fontSize >= 20),
         'error of 20': !held.isError || from100.every((fit) => fit.number.fontSize >= 20),
         'legible number': from100.every((fit) => fit.number.fontSize >= 16),
-        'a number of the sum in view': held.sum === '' || fits.every((fit) => /\d/.test(fit.sum.shown)),
-        'sum no larger than the number': fits.every((fit) => fit.sum.fontSize <= Math.max(20, fit.number.fontSize)),
+        'a number of the sum in view':
+          held.sum === '' || fits.every((fit) => /\d/.test(fit.sum.shown)),
+        'sum no larger than the number': fits.every(
+          (fit) => fit.sum.fontSize <= Math.max(20, fit.number.fontSize)
+        ),
         'sum within its width': fits.every((fit) => widthOf(fit.sum) <= room.sum.width),
         'all within the height': fits.every(
-          (fit) => room.sum.y + heightOf(fit.sum) + numberHeight(fit.number) + statusHeight <= room.height + 0.01
+          (fit) =>
+            room.sum.y + heightOf(fit.sum) + numberHeight(fit.number) + statusHeight <=
+            room.height + 0.01
         ),
       });
     }),
@@ -90,7 +122,10 @@ test('an everyday line stays in view beside a note, and is legible', () => {
     fc.property(fullWindow, fc.integer({ min: 2, max: 99 }), price, (window, count, number) => {
       const room = displayIn(window);
       const line = ` + ${count} × ${number}`;
-      const statusHeight = Math.max(room.statusHeight, messageHeight('Already has a decimal mark', room.width - room.statusHeight, EN_US));
+      const statusHeight = Math.max(
+        room.statusHeight,
+        messageHeight('Already has a decimal mark', room.width - room.statusHeight, EN_US)
+      );
       const held = { number, sum: `${'12.99 + '.repeat(30)}1${line}`, statusHeight };
       const { sum } = fitDisplay(room, held, 1.5, EN_US);
       expect(sum.shown).toContain(line);
@@ -105,7 +140,9 @@ test("the converter's numbers follow the same rule", () => {
     fc.property(anyWindow, shownAmount, anyFormat, (window, plain, format) => {
       const { number, base } = layOutConverter(areaOf(window));
       const text = localise(plain, format);
-      const fits = SCALES.map((scale) => fitNumber(text, { ...number, fontSize: base.number * scale }, format));
+      const fits = SCALES.map((scale) =>
+        fitNumber(text, { ...number, fontSize: base.number * scale }, format)
+      );
       expectNumberRules(text, fits, number.width);
       expect(Math.max(...fits.map(numberHeight))).toBeLessThanOrEqual(number.height);
     }),
@@ -118,9 +155,18 @@ test('keys and buttons are 64 or more, and nothing has to scroll', () => {
     fc.property(fc.oneof(fullWindow, fc.constantFrom(...WINDOWS)), (window) => {
       const area = areaOf(window);
       const [calculator, converter] = [layOutCalculator(area, true), layOutConverter(area)];
-      const targets = [calculator.key, calculator.tool, converter.key, converter.button, converter.currency];
-      for (const { width, height } of targets) expect(Math.min(width, height)).toBeGreaterThanOrEqual(64);
-      expect(Math.max(calculator.contentHeight, converter.contentHeight)).toBeLessThanOrEqual(area.height);
+      const targets = [
+        calculator.key,
+        calculator.tool,
+        converter.key,
+        converter.button,
+        converter.currency,
+      ];
+      for (const { width, height } of targets)
+        expect(Math.min(width, height)).toBeGreaterThanOrEqual(64);
+      expect(Math.max(calculator.contentHeight, converter.contentHeight)).toBeLessThanOrEqual(
+        area.height
+      );
     }),
     SEEDED
   );

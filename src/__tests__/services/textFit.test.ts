@@ -43,9 +43,12 @@ describe('a number', () => {
     ['35.3713333333', ['35.37', '13333333'], 50, 27],
     ['−1,234.56789012', ['−1,234.56', '789012'], 42, 24],
     ['0.000123456789012', ['0.00012', '3456789012'], 48, 24],
-  ])('%s keeps two decimals large, and the others follow', (text, lines, fontSize, decimalsSize) => {
-    expect(fit(text, 225)).toEqual({ lines, fontSize, decimalsSize });
-  });
+  ])(
+    '%s keeps two decimals large, and the others follow',
+    (text, lines, fontSize, decimalsSize) => {
+      expect(fit(text, 225)).toEqual({ lines, fontSize, decimalsSize });
+    }
+  );
 
   test.each([
     ['−888.888.888.888,888', DE_DE, ['−888.888.888.', '888,888']],
@@ -101,7 +104,10 @@ describe('a sum', () => {
   });
 
   test('is always its own end, from an operator on, inside its box, with short numbers whole', () => {
-    const [widths, heights] = [fc.integer({ min: 120, max: 700 }), fc.integer({ min: 25, max: 250 })];
+    const [widths, heights] = [
+      fc.integer({ min: 120, max: 700 }),
+      fc.integer({ min: 25, max: 250 }),
+    ];
     fc.assert(
       fc.property(expression, widths, heights, (text, width, height) => {
         const fitted = fit(text, width, height);
@@ -120,7 +126,8 @@ describe('a sum', () => {
 });
 
 test('a sentence wraps before it shrinks', () => {
-  const fit = (room) => fitWords('Type a number first', { width: 130, fontSize: 20, ...room }, EN_US);
+  const fit = (room) =>
+    fitWords('Type a number first', { width: 130, fontSize: 20, ...room }, EN_US);
   const lines = ['Type a ', 'number first'];
   expect(fit({})).toEqual({ fontSize: 20, lines });
   expect(fit({ height: 45 })).toEqual({ fontSize: 18, lines });

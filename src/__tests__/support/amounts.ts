@@ -41,4 +41,6 @@ export const expression = fc
 export const digitCount = (text) => text.replace(/\D/g, '').length;
 
 export const widthOf = ({ lines, fontSize, decimalsSize = fontSize }) =>
-  Math.max(...lines.map((line, index) => numberWidthInEm(line) * (index ? decimalsSize : fontSize)));
+  Math.max(
+    ...lines.map((line, index) => numberWidthInEm(line) * (index ? decimalsSize : fontSize))
+  );

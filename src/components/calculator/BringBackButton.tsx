@@ -36,7 +36,7 @@ export function BringBackButton(props: BringBackButtonProps): ReactElement {
 
   return (
     <Card
-      flips
+      ignoresDoubleTap
       testID="sum-restore"
       label={`${TITLE} ${inWords(offer, numberFormat)}`}
       onPress={onPress}

@@ -36,7 +36,7 @@ export function ConverterPanel({ layout }: { layout: ConverterLayout }): ReactEl
           label="Swap currencies"
           text="Swap"
           icon={ArrowUpDown}
-          flips
+          ignoresDoubleTap
           onPress={swap}
         />
         <ActionButton

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FittedNumber } from '@/components/FittedNumber';
+import { useWording } from '@/hooks/useWording';
 import { convert, type CurrencyPair } from '@/services/converter';
 import type { ConverterLayout } from '@/services/layout';
 import { inWords, withRoundingMark, writeEntry } from '@/services/numbers';
@@ -15,14 +16,15 @@ interface NumberProps {
 }
 
 function Amount({ layout: { number, base } }: NumberProps): ReactElement {
-  const { numberFormat } = useLook();
-  const amount = writeEntry(useStore(({ converter }) => converter.amount));
+  const { format, twoDecimals } = useWording();
+  const entry = useStore(({ converter }) => converter.amount);
+  const amount = writeEntry(entry, twoDecimals);
   return (
     <FittedNumber
       {...number}
       {...amount}
       testID="converter-amount"
-      label={`Amount, ${inWords(withRoundingMark(amount), numberFormat)}`}
+      label={`Amount, ${inWords(withRoundingMark(amount), format)}`}
       baseSize={base.number}
     />
   );

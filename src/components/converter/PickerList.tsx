@@ -48,6 +48,7 @@ export function PickerList({ items, currentCode, onChoose }: PickerListProps): R
       ref={scroller}
       testID="picker-list"
       onScroll={({ nativeEvent }) => drawAhead(nativeEvent)}
+      alwaysBounceVertical={false}
       scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useColumnStyle()}

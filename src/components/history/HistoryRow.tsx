@@ -7,77 +7,81 @@ import Animated from 'react-native-reanimated';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Card } from '@/components/Card';
-import { NumberText } from '@/components/NumberText';
+import { FittedNumber } from '@/components/FittedNumber';
+import { FittedSum } from '@/components/FittedSum';
 import { ScaledText } from '@/components/ScaledText';
 import { useContentWidth } from '@/hooks/useContentWidth';
-import { useDeleteGesture } from '@/hooks/useDeleteGesture';
-import { useTabArea } from '@/hooks/useTabArea';
+import { useSwipe } from '@/hooks/useSwipe';
 import { useWording } from '@/hooks/useWording';
 import { labelHistoryEntry } from '@/services/announcements';
 import { localTime } from '@/services/dates';
 import { NOT_FINISHED, writeHistoryEntry, type HistoryEntry } from '@/services/history';
-import { fitHistoryRow } from '@/services/layout';
+import { innerWidth } from '@/services/layout';
 import { localise } from '@/services/numbers';
 import { useStore } from '@/store';
-import { space, stroke, useLook } from '@/theme';
+import { space, stroke, typeSize, useLook } from '@/theme';
 
-const BUTTON_WIDTH = 104;
-const BESIDE_TEXT = BUTTON_WIDTH + space.small + 2 * (space.medium + stroke.thin);
+const ANSWER_SIZE = 40;
+/** A longer sum shows only its end, so that the answer is never far below. Open shows it all. */
+const SUM_HEIGHT = 76;
+/** In a narrower column the buttons go under the entry, which then has the whole width. */
+const LEAST_WIDTH_BESIDE_BUTTONS = 500;
+const BUTTONS_WIDTH = 196;
 
 interface HistoryRowProps {
   entry: HistoryEntry;
   onRecall: (entry: HistoryEntry) => void;
 }
 
-export const HistoryRow = memo(function HistoryRow({
-  entry,
-  onRecall,
-}: HistoryRowProps): ReactElement {
-  const { theme, numberFormat, fittedScale } = useLook();
+export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps): ReactElement {
+  const { entry, onRecall } = props;
+  const { theme } = useLook();
   const navigation = useNavigation();
   const wording = useWording();
   const { sum, answer } = writeHistoryEntry(entry, wording.twoDecimals);
-  const time = (entry.notFinished ? `${NOT_FINISHED}. ` : '') + localTime(entry.createdAt);
+  const time = localTime(entry.createdAt);
   const words = labelHistoryEntry(entry, wording);
-  const shown = localise(`${sum} ${answer}`, numberFormat);
-  const room = { width: useContentWidth() - BESIDE_TEXT, height: useTabArea().height };
-  const fit = fitHistoryRow({ sum, answer }, room, fittedScale, numberFormat);
+  const shown = localise(`${sum} ${answer}`, wording.format);
+
+  const rowWidth = useContentWidth();
+  const hasButtonsBeside = rowWidth >= LEAST_WIDTH_BESIDE_BUTTONS;
+  const cardWidth = hasButtonsBeside ? rowWidth - BUTTONS_WIDTH - styles.entry.gap : rowWidth;
+  const width = innerWidth(cardWidth, styles.card);
 
   const offerDelete = useCallback(
     () => useStore.getState().askToDeleteEntry(entry.id, shown),
     [entry.id, shown]
   );
-  const { gesture, slideStyle } = useDeleteGesture(offerDelete);
-
-  // A pointer that has swiped or held the row still presses it as it lets go.
-  function recall(): void {
-    if (!useStore.getState().question) onRecall(entry);
-  }
+  const { gesture, slideStyle } = useSwipe(offerDelete);
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.entry, hasButtonsBeside && styles.row]}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={[styles.fill, slideStyle]}>
+        <Animated.View style={[{ width: cardWidth }, slideStyle]}>
           <Card
             testID="history-entry"
-            label={`${words}. ${time}`}
-            onPress={recall}
+            label={[words, entry.notFinished && NOT_FINISHED, time].filter(Boolean).join('. ')}
+            onPress={() => onRecall(entry)}
+            onHold={offerDelete}
             style={styles.card}
           >
-            <NumberText fontSize={fit.sum.fontSize} lines={fit.sum.lines} align="right" />
-            <NumberText {...fit.answer} align="right" />
+            <FittedSum text={sum} width={width} height={SUM_HEIGHT} baseSize={typeSize.body} />
+            {/* With the space that makes the row's text read as one equation. */}
+            <FittedNumber text={` ${answer}`} width={width} baseSize={ANSWER_SIZE} />
+            {entry.notFinished && <ScaledText weight="heavy">{NOT_FINISHED}</ScaledText>}
             <ScaledText size="caption" color={theme.muted}>
               {time}
             </ScaledText>
           </Card>
         </Animated.View>
       </GestureDetector>
-      <View style={styles.buttons}>
+      <View style={[styles.row, styles.grow]}>
         <ActionButton
           testID="history-open"
           label={`Open ${words}`}
           text="Open"
           onPress={() => navigation.navigate('SavedSum', { entryId: entry.id })}
+          style={styles.grow}
         />
         <ActionButton
           testID="history-delete"
@@ -92,8 +96,14 @@ export const HistoryRow = memo(function HistoryRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.small, marginTop: space.small },
-  fill: { flex: 1 },
-  buttons: { width: BUTTON_WIDTH, gap: space.small },
-  card: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  entry: { gap: space.tiny, marginTop: space.huge },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.tiny },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  card: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: 0,
+    paddingHorizontal: space.small,
+    borderWidth: stroke.thin,
+  },
 });

@@ -8,6 +8,7 @@ import { activeKeypads, type Control } from '@/services/press';
 import { useStore } from '@/store';
 import { showRefusal } from '@/store/feedback';
 import type { KeypadActions } from '@/store/keypadActions';
+import { endingTypingStops, resumeTyping } from '@/store/typing';
 import { useLook } from '@/theme';
 
 import { Key } from './Key';
@@ -21,8 +22,14 @@ interface KeypadProps<Action> {
   testIDPrefix: string;
 }
 
+function dropRefusals(): void {
+  showRefusal(null);
+  resumeTyping();
+}
+
 function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
-  const { rows, actions, layout, testIDPrefix } = props;
+  const { rows, layout, testIDPrefix } = props;
+  const actions = useMemo(() => endingTypingStops(props.actions), [props.actions]);
   const { gap } = layout;
   const { numberFormat } = useLook();
   const level = useStore(({ settings }) => settings.highlightIntensity);
@@ -40,7 +47,7 @@ function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
     return () => void activeKeypads.delete(controls);
   }, [isActive, controls]);
   useHardwareKeyboard(isActive, keyboard);
-  useEffect(() => (isInView ? () => showRefusal(null) : undefined), [isInView]);
+  useEffect(() => (isInView ? dropRefusals : undefined), [isInView]);
 
   return (
     <View style={[styles.keypad, { gap }]}>

@@ -1,14 +1,17 @@
 import type { HardwareKeyHandlers } from '@/hooks/useHardwareKeyboard';
-import {
-  continueGrouped,
-  readHardwareKey,
-  startGrouped,
-  type KeyMeaning,
-} from '@/services/keyboard';
-import type { Entry, NumberFormat } from '@/services/numbers';
+import { readHardwareKey, type KeyMeaning } from '@/services/keyboard';
+import type { NumberFormat } from '@/services/numbers';
 import type { Control, PressOutcome } from '@/services/press';
+import { cannotUse } from '@/services/reader';
 import { activate } from '@/store/activate';
 import type { KeypadActions } from '@/store/keypadActions';
+import {
+  checkNumber,
+  deleteCharacter,
+  stopTyping,
+  typeCharacter,
+  typingStop,
+} from '@/store/typing';
 
 import type { KeyRows, KeySpec } from './keySpec';
 
@@ -23,27 +26,23 @@ interface KeyboardTarget<Action> {
 export function createKeypadKeyboard<Action>(target: KeyboardTarget<Action>): HardwareKeyHandlers {
   const { rows, actions, controls, format } = target;
   const keys = rows.flat().filter((key) => key !== null);
-  // Holds only while the entry is the one that this keyboard left.
-  let grouped: { readonly typedAs: string; readonly entry: Entry | null } | null = null;
+  const { decimalMark } = format;
 
-  function keyFor(meaning: KeyMeaning): KeySpec<Action> | undefined {
-    const wanted = meaning === 'groupMark' ? 'point' : meaning;
-    return keys.find(({ action, held }) => action === wanted || held?.action === wanted);
+  function keyFor(wanted: unknown): KeySpec<Action> | undefined {
+    return keys.find(({ action, held }) => action === wanted || (held && held.action === wanted));
   }
 
-  function press(meaning: KeyMeaning, key: KeySpec<Action>): PressOutcome {
-    const step =
-      grouped?.entry === actions.entry() && continueGrouped(grouped.typedAs, meaning, format);
-    const outcome = step
-      ? (step.keys.map((entryKey) => actions.press(entryKey)).at(-1) ?? {})
-      : actions.press(meaning === 'clearEntry' ? meaning : key.action);
-    if (outcome.refusal) return outcome;
+  function press({ key, character }: KeyMeaning): PressOutcome | undefined {
+    if (key === 'backspace') return deleteCharacter(actions, decimalMark);
+    if (key === 'clear' || key === 'clearEntry') return actions.press(key);
+    if (character) return typingStop() ?? typeCharacter(actions, character, decimalMark);
 
-    const entry = actions.entry();
-    const mayStart = meaning === 'groupMark' && entry?.kind === 'typed';
-    const typedAs = step ? step.typedAs : mayStart && startGrouped(entry.text);
-    grouped = typedAs ? { typedAs, entry } : null;
-    return outcome;
+    const stop = typingStop() ?? checkNumber(actions, decimalMark);
+    if (stop) return stop;
+    const spec = keyFor(key);
+    if (spec) return actions.press(spec.action);
+    // The converter has no operators, and `5+3` must not become 53.
+    return key === '=' ? undefined : stopTyping(cannotUse(key!));
   }
 
   const controlOf = (key?: KeySpec<Action> | null): HTMLElement | null | undefined =>
@@ -51,15 +50,15 @@ export function createKeypadKeyboard<Action>(target: KeyboardTarget<Action>): Ha
 
   return {
     onCopy: actions.copy,
+    onPaste: actions.paste,
 
     onKey(hardwareKey, isRepeat) {
-      const meaning = readHardwareKey(hardwareKey, format);
-      const key = meaning && keyFor(meaning);
-      const highlight = key && controls.get(key.action)?.highlight;
-      if (key && !isRepeat) activate({ highlight }, () => press(meaning, key));
-      // The converter's Clear is not one of its keys.
-      else if (meaning === 'clear' && !isRepeat) activate({}, () => actions.press(meaning));
-      return key !== undefined || meaning === 'clear' || meaning === 'spacer';
+      const meaning = readHardwareKey(hardwareKey);
+      if (!meaning) return false;
+      const spec = keyFor(meaning.key);
+      const highlight = spec && controls.get(spec.action)?.highlight;
+      if (!isRepeat) activate({ highlight }, () => press(meaning));
+      return true;
     },
 
     onArrow(across, down) {

@@ -44,11 +44,13 @@ export function RangeSetting({ name, range }: RangeSettingProps): ReactElement {
 
   // The text size changes its own title, which must not move the controls under the finger.
   const isTitleBelow = name === 'fontScale';
-  const titleLine = <RangeTitle title={title} value={valueInWords(name, value)} longestValue={longestValue} />;
+  const titleLine = (
+    <RangeTitle title={title} value={valueInWords(name, value)} longestValue={longestValue} />
+  );
 
   return (
     <View style={styles.field}>
-{!isTitleBelow && titleLine}
+      {!isTitleBelow && titleLine}
       <View style={styles.controls}>
         <ActionButton
           testID={`${name}-down`}
@@ -76,7 +78,7 @@ export function RangeSetting({ name, range }: RangeSettingProps): ReactElement {
           onPress={() => stepAndSay(1)}
         />
       </View>
-{isTitleBelow && titleLine}
+      {isTitleBelow && titleLine}
     </View>
   );
 }

@@ -35,6 +35,7 @@ export const announcements = {
   correction: (calculation: Calculation, wording: Wording) =>
     onNextScreen(describeNotice(calculation, wording)),
   refusal: atOnce,
+  typingResumed: () => atOnce('taken back, type on'),
 
   amountKey: (
     key: EntryKey,

@@ -29,7 +29,7 @@ export function hush(): void {
 }
 
 /** The one route to the screen reader and the voice. */
-export function announce({ words, timing, afterPause }: Announcement): void {
+export function announce({ words, voiceWords = words, timing, afterPause }: Announcement): void {
   const interrupts = timing !== 'inTurn';
   if (interrupts) {
     clearTimeout(pause);
@@ -37,7 +37,7 @@ export function announce({ words, timing, afterPause }: Announcement): void {
   }
   if (timing === 'onNextScreen') expectScreenChange();
 
-  speakAloud(words, interrupts);
+  speakAloud(voiceWords, interrupts);
   if (settling) heldBack.push(words);
   else tellScreenReader(words, interrupts);
   if (afterPause) pause = setTimeout(announce, PAUSE_MS, { words: afterPause, timing: 'inTurn' });

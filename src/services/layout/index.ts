@@ -1,7 +1,6 @@
 export * from './calculatorLayout';
 export * from './converterLayout';
 export * from './displayFit';
-export * from './historyFit';
 export * from './innerSize';
 export * from './keypadLayout';
 export * from './numberFit';

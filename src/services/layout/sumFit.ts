@@ -60,7 +60,10 @@ function partsOf(sum: string): { parts: string[]; lastLine: string } {
 function fitEnd(sum: string, shown: string, room: TextRoom, format: NumberFormat): SumFit {
   const text = writeEnd(sum, shown, format);
   const oneLine = fitOneLine(text, room, rulesFor(format));
-  const fontSize = sizeWithin(room.fontSize, Math.max(room.fontSize * SHARE_BEFORE_WRAPPING, LEGIBLE_SIZE));
+  const fontSize = sizeWithin(
+    room.fontSize,
+    Math.max(room.fontSize * SHARE_BEFORE_WRAPPING, LEGIBLE_SIZE)
+  );
   if (oneLine.fontSize >= fontSize) return { ...oneLine, shown };
   return { ...wrapToFit(text, { ...room, fontSize }, rulesFor(format)), shown };
 }

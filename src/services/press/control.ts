@@ -1,5 +1,5 @@
-import type { ViewRef } from '@/services/focus';
 import type { Announcement } from '@/services/announcements';
+import type { ViewRef } from '@/services/focus';
 import type { Point } from '@/types/geometry';
 
 import type { Highlight } from './highlight';
@@ -10,8 +10,6 @@ export interface PressOutcome {
   readonly refusal?: string;
   /** Absent where something else speaks, such as a dialog. */
   readonly announcement?: Announcement;
-  /** @deprecated Has no effect. */
-  readonly flips?: boolean;
 }
 
 /** Anything that can be pressed. It is made anew on each render, so `view` is its identity. */

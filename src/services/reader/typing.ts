@@ -1,5 +1,12 @@
 // A number from a hardware keyboard, whose marks are read again from all its characters at each key.
-import { isTypable, SECOND_POINT, TOO_MANY_DIGITS, type Refusal } from '@/services/numbers';
+import {
+  isTypable,
+  SECOND_POINT,
+  TOO_MANY_DIGITS,
+  type Entry,
+  type EntryKey,
+  type Refusal,
+} from '@/services/numbers';
 
 import { readMarks, SURE_DECIMAL_MARK, type DecimalMark } from './marks';
 import { notANumber, quoted } from './tokens';
@@ -22,8 +29,27 @@ const LETTER = /[a-zÀ-ӿ]/i;
 const AFTER_NUMBER = /[^\d.,٫]+$/;
 const GROUP_ENDINGS = ['0', '00', '000'];
 
-export function cannotUse(name: string): Stop {
-  return { stop: `Can't use ${name}` };
+export function cannotUse(character: string): Stop {
+  return { stop: `Can't use ${quoted(character)}` };
+}
+
+function unsignedText(entry: Entry | null): string {
+  return entry?.kind === 'typed' ? entry.text.replace('-', '') : '';
+}
+
+/** For a number that came from the keys on the screen, whose point is beyond doubt. */
+export function charactersOf(entry: Entry | null): string {
+  return unsignedText(entry).replace('.', SURE_DECIMAL_MARK);
+}
+
+/** The keys that turn a number into a new reading of it, since `1,23` is 1.23 but `1,234` is 1234. */
+export function keysToRetype(entry: Entry | null, reading: string): EntryKey[] {
+  const text = unsignedText(entry);
+  if (text === '' && reading === '0.') return ['point'];
+  let shared = 0;
+  while (shared < text.length && text[shared] === reading[shared]) shared++;
+  const added = Array.from(reading.slice(shared), (sign) => sign.replace('.', 'point') as EntryKey);
+  return [...Array<EntryKey>(text.length - shared).fill('backspace'), ...added];
 }
 
 /** A group that is still being typed, as in `1,234,5`, counts for the digits that it has. */
@@ -49,7 +75,7 @@ export function withCharacter(
   decimalMark: DecimalMark
 ): TypedNumber | Refusal | Stop {
   const isLetterInNumber = LETTER.test(character) && /\d[.,٫]?$/.test(characters);
-  if (isLetterInNumber || SIGN_OF_ARITHMETIC.test(character)) return cannotUse(quoted(character));
+  if (isLetterInNumber || SIGN_OF_ARITHMETIC.test(character)) return cannotUse(character);
   const isMark = MARKS.includes(character);
   if (isMark && isSecondDecimalMark(characters, character, decimalMark)) return SECOND_POINT;
 

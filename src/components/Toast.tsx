@@ -1,6 +1,0 @@
-import { useToastTimer } from '@/hooks/useToastTimer';
-
-export function Toast(): null {
-  useToastTimer();
-  return null;
-}
