@@ -17,7 +17,7 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/__tests__/{components,screens,store}/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['storageEdge', 'nativeEdge'].map(
+  setupFilesAfterEnv: ['storageEdge', 'nativeEdge', 'logs'].map(
     (name) => `<rootDir>/src/__tests__/support/${name}.ts`
   ),
   transform: { '\\.mjs$': 'babel-jest', '\\.wav$': 'jest-expo/src/preset/assetFileTransformer.js' },

@@ -8,7 +8,7 @@ const STACKED = [
 ];
 
 const back = (page) => page.evaluate(() => history.back());
-const hasOwnEntry = (page) => page.evaluate(() => history.state !== null);
+const hasOwnEntry = (page) => page.evaluate(() => history.state?.stackedRoutes.length > 0);
 
 async function expectBackToLeave(page) {
   await expect.poll(() => hasOwnEntry(page)).toBe(false);
@@ -46,10 +46,10 @@ test('a screen opened while the browser is still going back can be closed', asyn
   await page.goto('/');
   await app.click('open-history');
   await page.evaluate(() => {
-    const { back: goBack } = history;
-    history.back = () => {
-      history.back = goBack;
-      window.finishGoingBack = () => history.back();
+    const { go } = history;
+    history.go = (steps) => {
+      history.go = go;
+      window.finishGoingBack = () => history.go(steps);
     };
   });
   await app.click('nav-back', 'open-history');
@@ -61,6 +61,32 @@ test('a screen opened while the browser is still going back can be closed', asyn
 
   await back(page);
   await expect(app.get('nav-back')).toBeHidden();
+  await expectBackToLeave(page);
+});
+
+test('Back cancels the line editor, also after a reload, and Forward cannot reopen it', async ({
+  app,
+  page,
+}) => {
+  await page.goto('/');
+  await app.type('1+2=');
+  await app.click('open-sum', 'sum-row', 'line-change', 'line-key-7');
+  await page.reload();
+  await app.shows('line-now', '7');
+  await back(page);
+  await app.shows('sum-note', 'Not changed, total 3');
+  await page.evaluate(() => history.forward());
+  await app.settle();
+  await expect(app.get('line-key-7')).toBeHidden();
+  await back(page);
+  await expect(app.get('key-7')).toBeVisible();
+  await expectBackToLeave(page);
+});
+
+test('Use this sum closes two screens, and leaves no entry for either', async ({ app, page }) => {
+  await page.goto('/');
+  await app.type('1+2=');
+  await app.click('open-history', 'history-open', 'sum-use');
   await expectBackToLeave(page);
 });
 

@@ -25,60 +25,6 @@ test('typing, Enter, Escape and Tab, on the screen in view only', async ({ app, 
   await app.shows('calc-display', '78');
 });
 
-const TYPING = {
-  'en-US': {
-    '3,7*35=': '129.5',
-    '0,125': '0.125',
-    '1,234': '1,234',
-    '1,2345': '1.2345',
-    '1234,567': '1,234.567',
-    '-1,234,567.5': '−1,234,567.5',
-    '1,234,5': '12,345',
-    '1,25,': '1.25',
-    '1,28<34': '1,234',
-    '1,234<': '123',
-    ',500': '0.500',
-    '2+1,000*1,5=': '1,502',
-  },
-  'de-DE': { '10*0.8=': '8', '1.234,5': '1.234,5', '12.50': '12,50' },
-  'en-IN': { '12,34,567': '12,34,567', '12,34': '12.34' },
-  'fr-FR': { '1 234,5': '1 234,5', '1.234': '1,234' },
-  'de-CH': { "1'234.5": /^1['’]234\.5$/ },
-};
-
-for (const [locale, cases] of Object.entries(TYPING)) {
-  test.describe(locale, () => {
-    test.use({ locale });
-    test('a grouping mark is the decimal mark unless it groups', async ({ app, page }) => {
-      await app.open();
-      for (const [typing, display] of Object.entries(cases)) {
-        for (const key of ['Escape', ...typing])
-          await page.keyboard.press(key === '<' ? 'Backspace' : key);
-        await app.shows('calc-display', display);
-      }
-    });
-  });
-}
-
-test.describe('pt-BR', () => {
-  test.use({ locale: 'pt-BR' });
-  test("the number pad's point is the decimal mark", async ({ app, page }) => {
-    await app.open();
-    await page.keyboard.type('15');
-    await app.get('app').dispatchEvent('keydown', { key: '.', code: 'NumpadDecimal' });
-    await page.keyboard.type('790');
-    await app.shows('calc-display', '15,790');
-  });
-});
-
-test('a key on the screen ends the guessing at a grouping mark', async ({ app, page }) => {
-  await app.open();
-  await page.keyboard.type('1,2');
-  await app.type('C1.2');
-  await page.keyboard.type('34');
-  await app.shows('calc-display', '1.234');
-});
-
 test('Delete, Copy and Escape, on both screens', async ({ app, page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const copied = () => page.evaluate(() => navigator.clipboard.readText());

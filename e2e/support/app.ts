@@ -36,7 +36,7 @@ export const test = base.extend({
     /** Deliberate clicks: on one spot they are far enough apart not to be a double click. */
     async function click(...ids) {
       for (const id of ids) {
-        const control = typeof id === 'string' ? get(id).first() : id;
+        const control = typeof id === 'string' ? get(id).filter({ visible: true }).first() : id;
         const { x, y } = await control.evaluate(centreInView);
         if (last && Math.hypot(x - last.x, y - last.y) < 40 && !isTypingOn(last.id, id)) {
           await page.waitForTimeout(Math.max(0, last.time + DOUBLE_CLICK_MS - Date.now()));

@@ -105,3 +105,21 @@ export function touchingDigits(element) {
     .slice(1)
     .flatMap((next, index) => (touch(digits[index], next) ? digits[index].digit + next.digit : []));
 }
+
+/** An element's text as the browser broke it into lines, with the size of each. */
+export function drawnLines(element) {
+  const lines = [];
+  const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    const size = parseFloat(getComputedStyle(node.parentElement).fontSize);
+    for (const { 0: character, index } of node.data.matchAll(/\S/g)) {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + 1);
+      const { top } = range.getBoundingClientRect();
+      if (!(Math.abs(top - lines.at(-1)?.top) < size / 2)) lines.push({ text: '', size, top });
+      lines.at(-1).text += character;
+    }
+  }
+  return lines;
+}

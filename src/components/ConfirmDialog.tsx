@@ -5,17 +5,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announcements } from '@/services/announcements';
 import { announce, expectScreenChange, moveFocusTo } from '@/services/feedback';
 import { lastFocused, sendFocusTo } from '@/services/focus';
-import { widthInEm } from '@/services/layout';
+import { innerWidth } from '@/services/layout';
 import { useStore } from '@/store';
 import type { Answer, Question } from '@/store/slices/noticesSlice';
 import { radius, space, stroke, typeSize, useLook } from '@/theme';
 
 import { DialogButtons } from './DialogButtons';
 import { LEFT_TO_RIGHT } from './leftToRight';
-import { ScaledText } from './ScaledText';
+import type { ScaledTextProps } from './ScaledText';
+import { WrappedWords } from './WrappedWords';
 
 const MARGIN = space.tiny;
 const MAX_WIDTH = 560;
+/** Any other detail is a sum. */
+const SENTENCE = /[a-z]{2}/;
 
 /** The app's one dialog. It stands at the foot of the screen, well away from the C key. */
 export function ConfirmDialog(): ReactElement | null {
@@ -28,22 +31,22 @@ function close(answer?: Answer): void {
   useStore.getState().closeQuestion(answer);
 }
 
-/** Wraps at its spaces, and is no larger than keeps its longest number on one line. */
-function Detail({ text }: { text: string }): ReactElement {
-  const cardWidth = Math.min(useWindowDimensions().width - 2 * MARGIN, MAX_WIDTH);
-  const width = cardWidth - 2 * (stroke.medium + space.tiny + space.small);
-  const isSentence = /[a-z]{2}/.test(text);
-  const wantedSize = typeSize[isSentence ? 'body' : 'heading'] * useLook().flowingScale;
-  const size = Math.min(wantedSize, ...text.split(' ').map((word) => width / widthInEm(word)));
+function Words({
+  text,
+  isHeavy,
+  ...props
+}: ScaledTextProps & { text: string; isHeavy: boolean }): ReactElement {
+  const cardWidth = Math.min(innerWidth(useWindowDimensions().width, styles.scrim), MAX_WIDTH);
+  const width = innerWidth(innerWidth(cardWidth, styles.card), styles.words);
+  const fontSize = typeSize[isHeavy ? 'heading' : 'body'] * useLook().flowingScale;
   return (
-    <ScaledText
-      testID="dialog-detail"
-      size={size}
-      weight={isSentence ? 'plain' : 'heavy'}
+    <WrappedWords
+      {...props}
+      words={text}
+      room={{ width, fontSize }}
+      weight={isHeavy ? 'heavy' : 'plain'}
       style={styles.centred}
-    >
-      {text}
-    </ScaledText>
+    />
   );
 }
 
@@ -92,10 +95,10 @@ function OpenDialog({ question }: { question: Question }): ReactElement {
           style={[styles.card, { backgroundColor: theme.background, borderColor: theme.accent }]}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
-            <ScaledText role="heading" size="heading" weight="heavy" style={styles.centred}>
-              {title}
-            </ScaledText>
-            {detail && <Detail text={detail} />}
+            <Words role="heading" text={title} isHeavy />
+            {detail && (
+              <Words testID="dialog-detail" text={detail} isHeavy={!SENTENCE.test(detail)} />
+            )}
           </ScrollView>
           <DialogButtons answers={answers} cancelRef={cancelButton} onClose={close} />
         </View>

@@ -20,6 +20,6 @@ export function EmptyNote({ title, advice }: { title: string; advice: string }):
 }
 
 const styles = StyleSheet.create({
-  note: { gap: space.small, paddingTop: space.vast },
+  note: { gap: space.small, paddingVertical: space.huge },
   centred: { textAlign: 'center' },
 });

@@ -12,14 +12,13 @@ interface FittedSumProps {
   /** With it, only the end is sure to be in view. Without it, all is, on as many lines as it needs. */
   height?: number;
   baseSize: number;
-  align?: 'left' | 'right';
   color?: string;
   testID?: string;
 }
 
 export function FittedSum(props: FittedSumProps): ReactElement {
-  const { text, width, height, baseSize, align = 'right', ...rest } = props;
+  const { text, width, height, baseSize, ...rest } = props;
   const { numberFormat, fittedScale } = useLook();
   const fit = fitSum(text, { width, height, fontSize: baseSize * fittedScale }, numberFormat);
-  return <NumberText {...rest} {...fit} align={align} style={{ width }} />;
+  return <NumberText {...rest} {...fit} align="right" style={{ width }} />;
 }

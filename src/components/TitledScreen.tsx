@@ -10,28 +10,31 @@ import { space, stroke, typeSize, useLook } from '@/theme';
 import type { Size } from '@/types/geometry';
 
 import { ActionButton } from './ActionButton';
+import { HEADER_BUTTON_SIZE, HeaderButton } from './HeaderButton';
 import { Note } from './Note';
+import type { TouchableProps } from './Touchable';
 import { WrappedWords } from './WrappedWords';
 
 interface TitledScreenProps {
   title: string;
   onBack?: () => void;
+  button?: TouchableProps;
   children?: ReactNode;
 }
 
 /** A toast takes the title's place, which holds no control and no number. */
-function HeaderToast({ room }: { room: Size }): ReactElement | null {
+function HeaderToast({ room, left }: { room: Size; left: number }): ReactElement | null {
   const toast = useToast();
   const { theme } = useLook();
   if (!toast) return null;
   return (
-    <View style={[styles.toast, room, { backgroundColor: theme.background }]}>
+    <View style={[styles.toast, room, { left, backgroundColor: theme.background }]}>
       <Note {...toast} {...room} align="center" />
     </View>
   );
 }
 
-export function TitledScreen({ title, onBack, children }: TitledScreenProps): ReactElement {
+export function TitledScreen({ title, onBack, button, children }: TitledScreenProps): ReactElement {
   const { safe, area, hasSideTabs } = useWindowLayout();
   const { theme, flowingScale } = useLook();
   const titleProps = useScreenFocus();
@@ -40,7 +43,8 @@ export function TitledScreen({ title, onBack, children }: TitledScreenProps): Re
   const rule = !onBack &&
     !hasSideTabs && { borderBottomWidth: stroke.thin, borderColor: theme.edge };
   const inner = innerSize({ width, height: styles.header.height }, styles.header);
-  const room = { ...inner, width: inner.width - (onBack ? BACK_WIDTH : 0) };
+  const backWidth = onBack ? BACK_WIDTH : 0;
+  const room = { ...inner, width: inner.width - backWidth - (button ? BUTTON_WIDTH : 0) };
 
   return (
     <View style={[styles.screen, rule, { marginTop: y, marginLeft: x, width }]}>
@@ -64,8 +68,9 @@ export function TitledScreen({ title, onBack, children }: TitledScreenProps): Re
           room={{ ...room, fontSize: typeSize.heading * flowingScale }}
           style={[styles.title, { maxWidth: room.width }]}
         />
-        {onBack && <View style={styles.counterweight} />}
-        <HeaderToast room={room} />
+        {button && <HeaderButton {...button} style={styles.button} />}
+        {onBack && !button && <View style={styles.counterweight} />}
+        <HeaderToast room={room} left={styles.header.paddingHorizontal + backWidth} />
       </View>
       {children}
     </View>
@@ -73,6 +78,7 @@ export function TitledScreen({ title, onBack, children }: TitledScreenProps): Re
 }
 
 const BACK_WIDTH = SMALLEST_TARGET + space.small;
+const BUTTON_WIDTH = HEADER_BUTTON_SIZE.width + space.small;
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
@@ -84,12 +90,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.medium,
   },
   back: { marginRight: BACK_WIDTH - SMALLEST_TARGET },
+  button: { marginLeft: BUTTON_WIDTH - HEADER_BUTTON_SIZE.width },
   title: { flexGrow: 1, flexShrink: 0, textAlign: 'center' },
   // Centres the title, and gives way when the title needs the room.
   counterweight: { width: BACK_WIDTH, flexShrink: 1 },
   toast: {
     position: 'absolute',
-    right: space.medium,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -3,7 +3,6 @@ import { useCallback, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { ActionButton } from '@/components/ActionButton';
 import { EmptyNote } from '@/components/EmptyNote';
 import { HistoryRow } from '@/components/history/HistoryRow';
 import { TitledScreen } from '@/components/TitledScreen';
@@ -33,8 +32,13 @@ export function HistoryScreen(): ReactElement {
     [navigation, wording]
   );
 
+  const clearAll = { testID: 'history-clear', label: 'Clear all', onPress: askToClearHistory };
   return (
-    <TitledScreen title="History" onBack={navigation.goBack}>
+    <TitledScreen
+      title="History"
+      onBack={navigation.goBack}
+      button={history.length > 0 || hasUnreadable ? clearAll : undefined}
+    >
       {/* Here and not at the root, so that start-up does not load the gesture library. */}
       <GestureHandlerRootView>
         <FlatList
@@ -45,21 +49,12 @@ export function HistoryScreen(): ReactElement {
           windowSize={7}
           contentContainerStyle={useColumnStyle()}
           ListHeaderComponent={
-            <>
-              {(history.length > 0 || hasUnreadable) && (
-                <ActionButton
-                  testID="history-clear"
-                  label="Clear all"
-                  onPress={askToClearHistory}
-                />
-              )}
-              {hasUnreadable && (
-                <EmptyNote
-                  title={`Couldn't read ${history.length > 0 ? 'some of ' : ''}your history`}
-                  advice="New sums are still kept. Clear all starts a fresh history."
-                />
-              )}
-            </>
+            hasUnreadable ? (
+              <EmptyNote
+                title={`Couldn't read ${history.length > 0 ? 'some of ' : ''}your history`}
+                advice="New sums are still kept. Clear all starts a fresh history."
+              />
+            ) : null
           }
           ListEmptyComponent={
             hasUnreadable ? null : (

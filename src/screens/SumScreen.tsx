@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { EmptyNote } from '@/components/EmptyNote';
 import { LineList } from '@/components/sum/LineList';
-import { SumButtons } from '@/components/sum/SumButtons';
+import { SumFooter } from '@/components/sum/SumFooter';
 import { TitledScreen } from '@/components/TitledScreen';
 import { useSumActions } from '@/hooks/useSumActions';
 import { listAnswer, listLines } from '@/services/calculator';
@@ -18,14 +18,18 @@ export function SumScreen(): ReactElement {
   const { offerCorrections, paste } = useSumActions();
 
   return (
-    <TitledScreen title="Your sum" onBack={navigation.goBack}>
+    <TitledScreen
+      title="Your sum"
+      onBack={navigation.goBack}
+      button={{ testID: 'sum-paste', label: 'Paste', onPress: paste }}
+    >
       <LineList
         lines={lines}
         answer={listAnswer(sum)}
         notice={notice}
         onPressLine={offerCorrections}
         onPaste={paste}
-        renderButtons={(width) => <SumButtons width={width} />}
+        renderFooter={(room) => <SumFooter room={room} />}
         renderEmpty={() => (
           <EmptyNote title="No numbers yet" advice="Type or paste a sum, then correct it here." />
         )}

@@ -1,6 +1,9 @@
 import { getAvailableVoicesAsync } from 'expo-speech';
 
 import { launch, restart } from '../support/app';
+import { allowLoggedFailures } from '../support/logs';
+
+beforeEach(allowLoggedFailures);
 
 test('the app reloads for a speech engine that has shut down, but not for one that never worked', async () => {
   const reload = (globalThis.expo.reloadAppAsync = jest.fn());

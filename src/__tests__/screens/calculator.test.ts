@@ -60,6 +60,7 @@ test('the dialog puts the focus on Cancel, then back on its opener', async () =>
     AccessibilityInfo.sendAccessibilityEvent.mock.calls.map(([view]) => view.props.testID);
   await launch({ confirmClear: true });
   await type('4C');
+  AccessibilityInfo.sendAccessibilityEvent.mockClear();
   fireEvent(control('dialog'), 'show');
   await press('dialog-cancel');
   expect(focused()).toEqual(['dialog-cancel', 'key-clear']);

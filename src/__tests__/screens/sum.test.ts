@@ -40,7 +40,7 @@ test('a change survives a restart, and is then marked, focused, spoken and saved
   expect(spoken().at(-1)).toBe('Line 2 of 3, plus 2');
   await typeInEditor('7');
   await restart();
-  expect(textsOf(/^line-(title|was|now)$/)).toEqual(['Line 2 of 3', 'Was + 2', '+ 7']);
+  expect(textsOf(/^line-(title|was|now)$/)).toEqual(['Line 2 of 3', '+ 2', '+ 7']);
   await typeInEditor('0=');
   expect([textOf('sum-note'), spoken().at(-1)]).toEqual(Array(2).fill('Line 2 changed, total 74'));
   expect(markedRows()).toEqual([2]);

@@ -161,6 +161,8 @@ test('a sum of three or more numbers that leaves the calculator is in History, a
       const { calculation, history } = run(steps + first.join(''));
       const lines = completeLines(calculation.sum.lines);
       fc.pre(!run(steps).calculation.edit && countNumbers(lines) >= 3);
+      // An = that only takes back an error leaves the sum open.
+      fc.pre(first.length === 0 || calculation.sum.isFinished || calculation.sum.failure !== null);
 
       const after = run(last, calculation, history);
       const expression = writeExpression(lines);

@@ -81,7 +81,7 @@ test.each([
   ['2+3*4+', null],
   ['2+3*4=', null],
   ['48.50+15%/', null],
-  ['2+5/0=', 'Backspace gets the sum back'],
+  ['2+5/0=', 'Backspace to fix it'],
 ])('the note after %s is %s', (keys, note) => {
   expect(run(keys).note).toBe(note);
 });

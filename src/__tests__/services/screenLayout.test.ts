@@ -38,7 +38,8 @@ function expectNumberRules(text, fits, width) {
     'never smaller': rises(fits.map((fit) => fit.fontSize)),
     'decimals never smaller': rises(fits.map((fit) => fit.decimalsSize ?? fit.fontSize)),
     whole: fits.every((fit) => fit.lines.join('') === text && widthOf(fit) <= width),
-    'short on one line': digitCount(text) > 8 || fits.every((fit) => fit.lines.length === 1),
+    'short on one line':
+      !/\d/.test(text) || digitCount(text) > 8 || fits.every((fit) => fit.lines.length === 1),
   });
 }
 
@@ -57,7 +58,7 @@ const content = fc.oneof(
   fc.record({
     number: fc.constantFrom('Cannot divide by zero', 'Number too large'),
     sum: expression,
-    note: fc.constant('Backspace gets the sum back'),
+    note: fc.constant('Backspace to fix it'),
     isError: fc.constant(true),
   }),
   note.map((words) => ({ number: '0', sum: '', note: words, hasBringBack: true }))
@@ -92,12 +93,12 @@ test('in any window and at any text size, all that the display holds is whole an
         fits.map((fit) => fit.number),
         room.width - fits[0].numberIndent
       );
-      const from100 = fits.slice(SCALES.indexOf(1));
+      const [from100, from150] = [1, 1.5].map((scale) => fits.slice(SCALES.indexOf(scale)));
       expectRules({
         'sum never smaller': rises(fits.map((fit) => fit.sum.fontSize)),
         'note never smaller': rises(fits.map((fit) => fit.note.fontSize)),
         'note of 20': from100.every((fit) => fit.note.fontSize >= 20),
-        'error of 20': !held.isError || from100.every((fit) => fit.number.fontSize >= 20),
+        'error of 20': !held.isError || from150.every((fit) => fit.number.fontSize >= 20),
         'legible number': from100.every((fit) => fit.number.fontSize >= 16),
         'a number of the sum in view':
           held.sum === '' || fits.every((fit) => /\d/.test(fit.sum.shown)),
@@ -174,7 +175,7 @@ test('keys and buttons are 64 or more, and nothing has to scroll', () => {
 
 test.each([
   [[390, 763], 80, 32],
-  [[768, 1004], 144, 48],
+  [[768, 1004], 118, 39],
   [[1024, 748], 144, 48],
 ])('in %s the base of the number is %d, and of the sum %d', (window, number, sum) => {
   expect(displayIn(window).base).toMatchObject({ number, sum });

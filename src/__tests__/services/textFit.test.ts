@@ -42,7 +42,8 @@ describe('a number', () => {
   test.each([
     ['35.3713333333', ['35.37', '13333333'], 50, 27],
     ['−1,234.56789012', ['−1,234.56', '789012'], 42, 24],
-    ['0.000123456789012', ['0.00012', '3456789012'], 48, 24],
+    ['0.000123456789012', ['0.00012', '3456789012'], 49, 24],
+    ['≈1,403,880.0557142857143', ['≈1,403,880.05', '57142857143'], 28, 14],
   ])(
     '%s keeps two decimals large, and the others follow',
     (text, lines, fontSize, decimalsSize) => {
@@ -88,7 +89,7 @@ describe('a sum', () => {
 
   test('that is finished shrinks a little to be whole', () => {
     const lines = ['(48.50 + 15%) ÷ 3 ='];
-    expect(fit(lines[0], 290, 40)).toMatchObject({ fontSize: 25, lines });
+    expect(fit(lines[0], 290, 40)).toMatchObject({ fontSize: 26, lines });
   });
 
   test('shrinks to 20, then wraps, and then shrinks again to keep its last number', () => {

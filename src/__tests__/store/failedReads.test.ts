@@ -17,6 +17,9 @@ import {
 } from '../support/app';
 import { device } from '../support/device';
 import { providerReply } from '../support/providerReply';
+import { allowLoggedFailures } from '../support/logs';
+
+beforeEach(allowLoggedFailures);
 
 const state = () => useStore.getState();
 

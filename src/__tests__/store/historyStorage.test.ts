@@ -7,6 +7,9 @@ import { useStore } from '@/store';
 import { launch, notify, restart, spoken, store, type } from '../support/app';
 import { device, sizeOf } from '../support/device';
 import { historyOf, LONGEST_ENTRY } from '../support/historyOf';
+import { allowLoggedFailures } from '../support/logs';
+
+beforeEach(allowLoggedFailures);
 
 const bytesOf = (keys) =>
   keys.reduce((total, key) => total + Buffer.byteLength(device.stored.get(key) ?? ''), 0);

@@ -6,6 +6,7 @@ import { selectCalcState, useStore } from '@/store';
 
 import versionOne from '../fixtures/stored-version-1.json';
 import versionTwo from '../fixtures/stored-version-2.json';
+import versionThree from '../fixtures/stored-version-3.json';
 import {
   launch,
   notify,
@@ -19,9 +20,15 @@ import {
 } from '../support/app';
 import { device } from '../support/device';
 import { typeInEditor } from '../support/lines';
+import { allowLoggedFailures } from '../support/logs';
+
+beforeEach(allowLoggedFailures);
 
 const KEYS = Object.keys(versionOne);
 const warnings = () => spoken().filter((words) => words.startsWith("Couldn't save"));
+
+// At the fixtures' text size, the display has room only for its end.
+const wholeExpression = () => selectCalcState(useStore.getState()).expression;
 
 function storeFixture(fixture) {
   // The fixture's rates are dated far ahead, so that no later bundled snapshot outdates them.
@@ -54,7 +61,7 @@ test('version 1 data opens whole, and only its history is written anew', async (
   expectWhole(KEYS);
   expect(device.writes).toEqual([]);
   await type('=');
-  expect(textOf('calc-expression')).toBe('(≈33.3333333333 + 20%) × −1.50 =');
+  expect(wholeExpression()).toBe('(≈33.3333333333 + 20%) × −1.50 =');
   expect(textOf('calc-display')).toBe('−60');
   await press('tab-converter');
   expect(textOf('converter-result')).toBe('2,500');
@@ -69,14 +76,11 @@ test('version 2 data opens whole, with its change and its dated rates', async ()
     ...versionOne.history.data,
   ]);
   expect(device.writes).toEqual([]);
-  expect(textsOf(/^line-(title|was|now)$/)).toEqual(['Line 1 of 3', 'Was 3.49', '7.2']);
+  expect(textsOf(/^line-(title|was|now)$/)).toEqual(['Line 1 of 3', '3.49', '7.2']);
   await typeInEditor('5=');
   await press('nav-back');
   await type('=');
-  expect([textOf('calc-expression'), textOf('calc-display')]).toEqual([
-    '7.25 + 2 × 1.99 − 10% =',
-    '10.11',
-  ]);
+  expect([wholeExpression(), textOf('calc-display')]).toEqual(['7.25 + 2 × 1.99 − 10% =', '10.11']);
   await press('tab-converter');
   expect(textOf('converter-result')).toBe('3,000');
   expect(textOf('rates-date')).toContain('9 Jan 2099');
@@ -88,6 +92,24 @@ test('version 2’s sum behind Bring back comes back', async () => {
   await typeInEditor('C');
   await press('sum-restore', 'nav-back');
   expect([textOf('calc-expression'), textOf('calc-display')]).toEqual(['(2 + 3) × 4 =', '20.00']);
+});
+
+test('version 3 data opens whole, with its new line, its kept sum and its unfinished entry', async () => {
+  storeFixture(versionThree);
+  await launch();
+  expectWhole(['converter', 'rates', 'settings'], versionThree);
+  expect(useStore.getState().history).toEqual(versionThree['history/0/b'].data);
+  expect(device.writes).toEqual([]);
+  expect(textsOf(/^line-(title|now)$/)).toEqual(['Line 3 of 4', '+ 1.5']);
+  await typeInEditor('3=');
+  expect(wholeExpression()).toBe('(3.49 + 2 × 1.99 + 1.53) ÷ 3 =');
+  expect(textOf('sum-answer')).toBe('3');
+
+  storeFixture(versionThree);
+  await restart();
+  await typeInEditor('C');
+  await press('sum-restore');
+  expect([wholeExpression(), textOf('sum-answer')]).toEqual(['≈0.33 × 3 − 10% +', '0.9']);
 });
 
 test.each([

@@ -19,6 +19,9 @@ import {
 } from '../support/app';
 import { device } from '../support/device';
 import { providerReply } from '../support/providerReply';
+import { allowLoggedFailures } from '../support/logs';
+
+beforeEach(allowLoggedFailures);
 
 const HOUR = 3_600_000;
 const FAILED = "Couldn't update rates";

@@ -14,20 +14,19 @@ interface BringBackButtonProps {
   offer: string;
   onPress: () => void;
   width: number;
-  /** Without it, the button is as high as its words need. */
-  height?: number;
+  height: number;
   baseSize?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 const TITLE = 'Bring back';
-const LEAST_WIDTH_WITH_ICON = 240;
+const LEAST_WIDTH_WITH_ICON = 340;
 
 export function BringBackButton(props: BringBackButtonProps): ReactElement {
   const { offer, onPress, width, height, baseSize = typeSize.body, style } = props;
   const { theme, numberFormat, fittedScale } = useLook();
   const hasIcon = width >= LEAST_WIDTH_WITH_ICON;
-  const inner = innerSize({ width, height: height ?? Infinity }, styles.button);
+  const inner = innerSize({ width, height }, styles.button);
   const room = {
     width: inner.width - (hasIcon ? GLYPH_SIZE + styles.button.gap : 0),
     height: inner.height,

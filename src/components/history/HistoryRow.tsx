@@ -15,7 +15,12 @@ import { useSwipe } from '@/hooks/useSwipe';
 import { useWording } from '@/hooks/useWording';
 import { labelHistoryEntry } from '@/services/announcements';
 import { localTime } from '@/services/dates';
-import { NOT_FINISHED, writeHistoryEntry, type HistoryEntry } from '@/services/history';
+import {
+  briefExpression,
+  NOT_FINISHED,
+  writeHistoryEntry,
+  type HistoryEntry,
+} from '@/services/history';
 import { innerWidth } from '@/services/layout';
 import { localise } from '@/services/numbers';
 import { useStore } from '@/store';
@@ -41,17 +46,16 @@ export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps): Reac
   const { sum, answer } = writeHistoryEntry(entry, wording.twoDecimals);
   const time = localTime(entry.createdAt);
   const words = labelHistoryEntry(entry, wording);
-  const shown = localise(`${sum} ${answer}`, wording.format);
 
   const rowWidth = useContentWidth();
   const hasButtonsBeside = rowWidth >= LEAST_WIDTH_BESIDE_BUTTONS;
   const cardWidth = hasButtonsBeside ? rowWidth - BUTTONS_WIDTH - styles.entry.gap : rowWidth;
   const width = innerWidth(cardWidth, styles.card);
 
-  const offerDelete = useCallback(
-    () => useStore.getState().askToDeleteEntry(entry.id, shown),
-    [entry.id, shown]
-  );
+  const offerDelete = useCallback(() => {
+    const equation = `${briefExpression(entry, wording.twoDecimals)} ${sum.at(-1)} ${answer}`;
+    useStore.getState().askToDeleteEntry(entry.id, localise(equation, wording.format));
+  }, [entry, sum, answer, wording]);
   const { gesture, slideStyle } = useSwipe(offerDelete);
 
   return (
@@ -96,7 +100,7 @@ export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps): Reac
 });
 
 const styles = StyleSheet.create({
-  entry: { gap: space.tiny, marginTop: space.huge },
+  entry: { gap: space.tiny, marginBottom: space.huge },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.tiny },
   grow: { flexGrow: 1, flexShrink: 1 },
   card: {

@@ -44,7 +44,7 @@ export function SavedSum({ entry, onUsed }: SavedSumProps): ReactElement {
           />
         </View>
       )}
-      renderButtons={() =>
+      renderFooter={() =>
         lines && (
           <ActionButton
             testID="sum-use"

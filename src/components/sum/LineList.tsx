@@ -6,14 +6,16 @@ import { useContentWidth } from '@/hooks/useContentWidth';
 import { useRowFocus } from '@/hooks/useRowFocus';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { ListedAnswer, ListedLine, Notice } from '@/services/calculator';
+import { SMALLEST_TARGET } from '@/services/layout';
 import { space } from '@/theme';
+import type { Size } from '@/types/geometry';
 
 import { SumAnswer } from './SumAnswer';
 import { SumRow } from './SumRow';
 
 const FIRST_ROWS = 8;
-/** Of a sideways window's width, where the buttons stand beside the rows. */
-const BUTTONS_SHARE = 0.4;
+/** Of the window's height, for each part of the footer. */
+const FOOTER_SHARE = 0.09;
 
 interface LineListProps {
   lines: readonly ListedLine[];
@@ -21,7 +23,7 @@ interface LineListProps {
   /** Drawn in the place of the rows when there are none. */
   renderEmpty: (width: number) => ReactNode;
   /** Always in view, and outside the scroll view, so that a button that appears moves no row. */
-  renderButtons: (width: number) => ReactNode;
+  renderFooter: (part: Size) => ReactNode;
   notice?: Notice;
   onPressLine?: (index: number) => void;
   onPaste?: () => void;
@@ -29,12 +31,14 @@ interface LineListProps {
 
 /** A sum as numbered rows, and then its answer. */
 export function LineList(props: LineListProps): ReactElement {
-  const { lines, answer, renderEmpty, renderButtons, notice, onPressLine, onPaste } = props;
+  const { lines, answer, renderEmpty, renderFooter, notice, onPressLine, onPaste } = props;
   const { safe, hasSideTabs: isSideways } = useWindowLayout();
   const { bottom } = useSafeAreaInsets();
-  const columnWidth = useContentWidth();
-  const buttonsWidth = isSideways ? Math.floor(safe.width * BUTTONS_SHARE) : columnWidth;
-  const width = isSideways ? safe.width - buttonsWidth - 3 * space.medium : columnWidth;
+  const width = useContentWidth();
+  const footerPart = {
+    width: isSideways ? (width - styles.footer.gap) / 2 : width,
+    height: Math.max(SMALLEST_TARGET, safe.height * FOOTER_SHARE),
+  };
 
   // The rest follow at once. A FlatList would put the answer under the rows it had drawn so far.
   const isOpening = useDeferredValue(false, true) && lines.length > FIRST_ROWS;
@@ -42,7 +46,7 @@ export function LineList(props: LineListProps): ReactElement {
   const { rowRefs, contentRef, scrollProps } = useRowFocus(isOpening ? undefined : notice, onPaste);
 
   return (
-    <View style={[styles.fill, isSideways && styles.sideways, { marginBottom: bottom }]}>
+    <View style={[styles.fill, { marginBottom: bottom }]}>
       <ScrollView {...scrollProps} alwaysBounceVertical={false}>
         <View ref={contentRef} collapsable={false} style={[styles.rows, { width }]}>
           {lines.length === 0 && renderEmpty(width)}
@@ -61,14 +65,16 @@ export function LineList(props: LineListProps): ReactElement {
           {answer && !isOpening && <SumAnswer {...answer} width={width} />}
         </View>
       </ScrollView>
-      <View style={[styles.buttons, { width: buttonsWidth }]}>{renderButtons(buttonsWidth)}</View>
+      <View style={[styles.footer, isSideways && styles.sideways, { width }]}>
+        {renderFooter(footerPart)}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sideways: { flexDirection: 'row', paddingRight: space.medium },
+  sideways: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   rows: { alignSelf: 'center', paddingBottom: space.small },
-  buttons: { alignSelf: 'center', gap: space.tiny, paddingVertical: space.small },
+  footer: { alignSelf: 'center', gap: space.tiny, paddingVertical: space.tiny },
 });

@@ -108,7 +108,7 @@ function deriveState({ sum, notice }: Calculation, twoDecimals: boolean): CalcSt
     justEvaluated: isFinished && !failure,
     error: failure?.message ?? null,
     note: failure
-      ? 'Backspace gets the sum back'
+      ? 'Backspace to fix it'
       : (noteOnLine(lines.at(-1)!, twoDecimals) ?? (notice?.isOnDisplay ? notice.words : null)),
   };
 }

@@ -1,4 +1,4 @@
-import { writeExpression, type ListedAnswer } from '@/services/calculator';
+import { writeExpression, writeLineCount, type ListedAnswer } from '@/services/calculator';
 import {
   ABOUT,
   fromExactText,
@@ -11,6 +11,7 @@ import type { HistoryEntry } from './entries';
 import { linesOfEntry } from './entryLines';
 
 export const NOT_FINISHED = 'Not finished';
+const MOST_BRIEF_OPERATORS = 3;
 
 export interface WrittenHistoryEntry {
   /** The expression with its = or ≈. */
@@ -19,12 +20,23 @@ export interface WrittenHistoryEntry {
   readonly rounded: boolean;
 }
 
-export function writeHistoryEntry(entry: HistoryEntry, twoDecimals = false): WrittenHistoryEntry {
-  const { text, rounded } = writeResult(fromExactText(entry.exact), twoDecimals);
+function shownExpression(entry: HistoryEntry, twoDecimals: boolean): string {
   // Two decimals changes nothing in an expression but its recalled results.
   const lines = twoDecimals && entry.expression.includes(ABOUT) && linesOfEntry(entry);
-  const expression = lines ? writeExpression(lines, true) : entry.expression;
-  return { sum: `${expression} ${rounded ? ABOUT : '='}`, answer: text, rounded };
+  return lines ? writeExpression(lines, true) : entry.expression;
+}
+
+export function writeHistoryEntry(entry: HistoryEntry, twoDecimals = false): WrittenHistoryEntry {
+  const { text, rounded } = writeResult(fromExactText(entry.exact), twoDecimals);
+  const sum = `${shownExpression(entry, twoDecimals)} ${rounded ? ABOUT : '='}`;
+  return { sum, answer: text, rounded };
+}
+
+/** The expression or, for a long sum, a count of its lines. */
+export function briefExpression(entry: HistoryEntry, twoDecimals: boolean): string {
+  const operatorCount = entry.expression.match(/ [+−×÷] /g)?.length ?? 0;
+  const lines = operatorCount > MOST_BRIEF_OPERATORS && linesOfEntry(entry);
+  return lines ? writeLineCount(lines.length) : shownExpression(entry, twoDecimals);
 }
 
 export function listStoredAnswer({ exact, notFinished }: HistoryEntry): ListedAnswer {

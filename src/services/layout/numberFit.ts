@@ -20,12 +20,17 @@ const MOST_UNSPLIT_DIGITS = 8;
 export const SHARE_BEFORE_WRAPPING = 0.6;
 /** Text that must be small either way takes a second line only to be this much larger. */
 const WORTH_A_LINE = 1.15;
+/** From this many decimals after the first two, a line could end among them. */
+const MANY_DECIMALS = 3;
 
-const isShort = (text: string): boolean => text.replace(/\D/g, '').length <= MOST_UNSPLIT_DIGITS;
+function isShort(text: string): boolean {
+  const digitCount = text.replace(/\D/g, '').length;
+  return digitCount > 0 && digitCount <= MOST_UNSPLIT_DIGITS;
+}
 
 /** Splits a long number after its groups and among its later decimals. */
 export function splitNumber(text: string, { decimalMark, groupMark }: NumberFormat): string[] {
-  if (isShort(text)) return [text];
+  if (isShort(text) || !/\d/.test(text)) return [text];
   return text
     .replace(/([.,])(\d\d)(\d+)(?=\d\d)/g, (all, mark: string, first: string, more: string) =>
       mark === decimalMark ? [mark + first, ...more, ''].join('\n') : all
@@ -49,7 +54,8 @@ function fitWithSmallDecimals(lines: [string, string], room: TextRoom, least: nu
   const fontSize = sizeWithin(
     room.fontSize,
     width / numberWidthInEm(first),
-    bothSizes - Math.max(least, bothSizes / 3)
+    bothSizes - least,
+    (2 * bothSizes) / 3
   );
   const half = sizeWithin(fontSize, fontSize / 2, width / numberWidthInEm(rest));
   return { fontSize, lines, decimalsSize: Math.max(least, half) };
@@ -68,14 +74,17 @@ export function fitNumber(text: string, room: TextRoom, format: NumberFormat): N
   };
   const oneLine = fitOneLine(text, room, rules);
   const wrappingSize = Math.ceil(fontSize * SHARE_BEFORE_WRAPPING);
-  if (oneLine.fontSize >= wrappingSize) return oneLine;
+  if (oneLine.fontSize >= wrappingSize || isShort(text)) return oneLine;
 
   const worthwhileSize = oneLine.fontSize * WORTH_A_LINE;
   if (2 * worthwhileSize * LINE_HEIGHT > height) return oneLine;
 
   const wrapped = wrapToFit(text, { ...room, fontSize: wrappingSize }, rules);
   const parts = splitDecimals(text, format);
-  if (!parts || !(isShort(parts[0]) || wrapped.lines[0]?.startsWith(parts[0]))) return wrapped;
+  if (!parts) return wrapped;
+  const [start, rest] = parts;
+  const breaksBetweenGroups = !isShort(start) && !wrapped.lines[0]!.startsWith(start);
+  if (breaksBetweenGroups && rest.length < MANY_DECIMALS) return wrapped;
   const fit = fitWithSmallDecimals(parts, room, oneLine.fontSize);
   return fit.fontSize > oneLine.fontSize ? fit : oneLine;
 }

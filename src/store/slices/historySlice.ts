@@ -53,11 +53,7 @@ export const historySlice: StateCreator<HistorySlice & NoticesSlice, [], [], His
         detail: 'This cannot be undone.',
         confirmLabel: 'Clear',
         onConfirm: () =>
-          void removeAndTell(
-            adapter.clear,
-            'History cleared',
-            "Couldn't clear history. Try again."
-          ),
+          void removeAndTell(adapter.clear, 'History cleared', "Couldn't clear. Try again."),
       }),
   };
 };
