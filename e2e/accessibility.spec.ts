@@ -12,10 +12,12 @@ const EXPERIMENTAL = Object.fromEntries(
 /** Runs in the page: the labels that do not start with the first word that their control shows. */
 function labelsUnlikeTheirWords() {
   const firstWord = (text) => text.match(/^\s*(\p{L}{2,})/u)?.[1].toLowerCase();
-  return [...document.querySelectorAll('[tabindex="0"][aria-label]')]
+  const labelOf = (control) =>
+    control.ariaLabel ?? control.firstElementChild.ariaLabel ?? control.innerText;
+  return [...document.querySelectorAll('[tabindex="0"]')]
     .filter((control) => control.checkVisibility() && firstWord(control.innerText))
-    .filter(({ ariaLabel, innerText }) => firstWord(ariaLabel) !== firstWord(innerText))
-    .map(({ ariaLabel }) => ariaLabel);
+    .filter((control) => firstWord(labelOf(control)) !== firstWord(control.innerText))
+    .map(labelOf);
 }
 
 test('a control’s spoken name starts with the words that it shows', async ({ app, page }) => {

@@ -161,6 +161,8 @@ test('a copy installed with two scripts updates to one, with its data', async ({
   }, versionTwo);
   await visit(page, host.url);
   await holdsOnly(page, ['first.js', 'second.js']);
+  // The fixture was stored in the middle of a change.
+  await app.click('line-key-clear', 'nav-back');
   await showsTheData();
 
   await host.publish(['only.js']);

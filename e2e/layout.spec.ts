@@ -160,15 +160,13 @@ test('320×568 at 1.5: on every screen, controls are 64 pt and their words fit',
   await page.keyboard.type('2/3=+');
   for (const clicks of TOUR) {
     await app.click(...clicks);
-    const controls = await page
-      .locator('[tabindex="0"][aria-label]:not([role="group"]):visible')
-      .evaluateAll((elements) =>
-        elements.map((element) => {
-          const { width, height, right } = element.getBoundingClientRect();
-          const isCut = right > innerWidth || element.scrollWidth > element.clientWidth + 1;
-          return { label: element.ariaLabel, isFaulty: isCut || Math.min(width, height) < 64 };
-        })
-      );
+    const controls = await page.locator('[tabindex="0"]:visible').evaluateAll((elements) =>
+      elements.map((element) => {
+        const { width, height, right } = element.getBoundingClientRect();
+        const isCut = right > innerWidth || element.scrollWidth > element.clientWidth + 1;
+        return { label: element.dataset.testid, isFaulty: isCut || Math.min(width, height) < 64 };
+      })
+    );
     expect(controls.length).toBeGreaterThan(2);
     expect.soft(controls.filter(({ isFaulty }) => isFaulty)).toEqual([]);
   }

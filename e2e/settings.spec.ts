@@ -36,6 +36,7 @@ for (const [name, title, atFirst, atEnd] of [
       await app.open();
       await app.click('tab-settings');
       await app.get(`${name}-slider`).evaluate((node) => node.scrollIntoView({ block: 'center' }));
+      await app.settle();
     });
 
     test('lets a finger scroll, and changes nothing', async ({ app, page }) => {

@@ -20,15 +20,25 @@
         height: 100%;
         overflow: hidden;
       }
-      :focus-visible:not([tabindex='-1']) {
+      dialog[open] {
+        all: unset;
+        position: fixed;
+        inset: 0;
+        display: flex;
+      }
+      :focus-visible:not(h1) {
         outline-style: solid;
         outline-width: 3px !important;
         outline-color: var(--focus-ring) !important;
         outline-offset: 1px !important;
       }
       /* A title takes the focus only so that a screen reader says it. */
-      [tabindex='-1'] {
+      h1 {
         outline: none;
+      }
+      /* Or a change of text size would scroll its own buttons from under the finger. */
+      * {
+        overflow-anchor: none;
       }
     </style>
   </head>

@@ -79,7 +79,6 @@ export function faultsOnPage() {
 
 /** Pairs of digits in an element's text that are under a pixel apart. */
 export function touchingDigits(element) {
-  const { fontSize, fontFamily } = getComputedStyle(element);
   const digits = [];
   const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
@@ -87,7 +86,8 @@ export function touchingDigits(element) {
       const range = new Range();
       range.setStart(node, index);
       range.setEnd(node, index + 1);
-      digits.push({ digit, box: range.getBoundingClientRect() });
+      const { fontSize, fontFamily } = getComputedStyle(node.parentElement);
+      digits.push({ digit, font: `${fontSize} ${fontFamily}`, box: range.getBoundingClientRect() });
     }
   }
 
@@ -95,9 +95,10 @@ export function touchingDigits(element) {
   function touch(first, second) {
     const pen = new OffscreenCanvas(800, 480).getContext('2d');
     pen.scale(4, 4);
-    Object.assign(pen, { font: `${fontSize} ${fontFamily}`, lineWidth: 2, lineJoin: 'round' });
+    Object.assign(pen, { font: first.font, lineWidth: 2, lineJoin: 'round' });
     pen.fillText(first.digit, 0, 100);
     pen.globalCompositeOperation = 'source-in';
+    pen.font = second.font;
     pen.strokeText(second.digit, second.box.x - first.box.x, 100 + second.box.y - first.box.y);
     return pen.getImageData(0, 0, 800, 480).data.some((value) => value > 128);
   }

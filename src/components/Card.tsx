@@ -8,7 +8,13 @@ import { Touchable, type TouchableProps } from './Touchable';
 /** A rounded row that can be pressed. */
 export function Card({ style, ...props }: TouchableProps): ReactElement {
   const { theme } = useLook();
-  return <Touchable {...props} style={[styles.card, paint(faceOf(theme, 'plain')), style]} />;
+  return (
+    <Touchable
+      hasSeveralTexts
+      {...props}
+      style={[styles.card, paint(faceOf(theme, 'plain')), style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announcements } from '@/services/announcements';
@@ -12,6 +12,7 @@ import { radius, space, stroke, typeSize, useLook } from '@/theme';
 
 import { DialogButtons } from './DialogButtons';
 import { LEFT_TO_RIGHT } from './leftToRight';
+import { ModalWindow } from './ModalWindow';
 import type { ScaledTextProps } from './ScaledText';
 import { WrappedWords } from './WrappedWords';
 
@@ -70,16 +71,7 @@ function OpenDialog({ question }: { question: Question }): ReactElement {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onShow={introduce}
-      onRequestClose={() => close()}
-    >
+    <ModalWindow label={title} onShow={introduce} onRequestClose={() => close()}>
       <View
         style={[
           styles.scrim,
@@ -103,7 +95,7 @@ function OpenDialog({ question }: { question: Question }): ReactElement {
           <DialogButtons answers={answers} cancelRef={cancelButton} onClose={close} />
         </View>
       </View>
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -10,15 +10,14 @@ import { space, stroke, typeSize, useLook } from '@/theme';
 import type { Size } from '@/types/geometry';
 
 import { ActionButton } from './ActionButton';
-import { HEADER_BUTTON_SIZE, HeaderButton } from './HeaderButton';
+import { HEADER_BUTTON_SIZE, HeaderButton, type HeaderButtonProps } from './HeaderButton';
 import { Note } from './Note';
-import type { TouchableProps } from './Touchable';
 import { WrappedWords } from './WrappedWords';
 
 interface TitledScreenProps {
   title: string;
   onBack?: () => void;
-  button?: TouchableProps;
+  button?: HeaderButtonProps;
   children?: ReactNode;
 }
 

@@ -23,14 +23,6 @@ function isCommand(
   return isLetter && !altKey && !shiftKey && !repeat;
 }
 
-// The dialog closes as Escape is released, which must not undo the press that opened it.
-function swallowNextKeyUp(): void {
-  window.addEventListener('keyup', (event) => event.stopPropagation(), {
-    capture: true,
-    once: true,
-  });
-}
-
 export function useHardwareKeyboard(
   isActive: boolean,
   { onKey, onArrow, onCopy, onPaste }: HardwareKeyHandlers
@@ -68,7 +60,6 @@ export function useHardwareKeyboard(
       event.preventDefault();
       event.stopPropagation();
       idleControl.current = focused;
-      if (event.key === 'Escape' && !event.repeat) swallowNextKeyUp();
     }
 
     window.addEventListener('pointerdown', onPointerDown, true);

@@ -108,7 +108,10 @@ test('in any window and at any text size, all that the display holds is whole an
         'sum within its width': fits.every((fit) => widthOf(fit.sum) <= room.sum.width),
         'all within the height': fits.every(
           (fit) =>
-            room.sum.y + heightOf(fit.sum) + numberHeight(fit.number) + statusHeight <=
+            room.sum.y +
+              (held.sum ? heightOf(fit.sum) : 0) +
+              numberHeight(fit.number) +
+              statusHeight <=
             room.height + 0.01
         ),
       });

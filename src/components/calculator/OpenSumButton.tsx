@@ -18,7 +18,7 @@ const LABEL = `${WORD} of the sum's lines`;
 // VoiceOver cannot reach what is inside a button, so there the tag stands in for the button.
 const IS_TAG_THE_BUTTON = Platform.OS === 'ios';
 // Nor can all browsers' screen readers. Without a label, they name it by its tag, number and sum.
-const BUTTON_LABEL = Platform.OS === 'web' ? '' : LABEL;
+const BUTTON_LABEL = Platform.OS === 'web' ? undefined : LABEL;
 
 /** The sum and the number are the button, and a tag in their corner says so. */
 export function OpenSumButton({ layout, children }: OpenSumButtonProps): ReactElement {

@@ -23,8 +23,8 @@ import { describeCurrency } from './CurrencyCard';
 import { Flag, FLAG_SIZE } from './Flag';
 
 const SIDES = {
-  fromCode: { testID: 'from-currency', prefix: 'From' },
-  toCode: { testID: 'to-currency', prefix: 'To' },
+  fromCode: { testID: 'from-currency', role: 'Convert from' },
+  toCode: { testID: 'to-currency', role: 'Convert to' },
 };
 
 /** Capitals have no tails, so their line can be lower than other text's. */
@@ -37,7 +37,7 @@ interface CurrencyButtonProps {
 
 /** Opens the picker. Where room is short, its name gives way and its flag and code stay. */
 export function CurrencyButton({ side, layout }: CurrencyButtonProps): ReactElement {
-  const { testID, prefix } = SIDES[side];
+  const { testID, role } = SIDES[side];
   const navigation = useNavigation();
   const { theme, fittedScale } = useLook();
   const currency = currencyOf(useStore(({ converter }) => converter[side]));
@@ -60,7 +60,7 @@ export function CurrencyButton({ side, layout }: CurrencyButtonProps): ReactElem
   return (
     <Card
       testID={testID}
-      label={`${prefix}, ${describeCurrency(currency, hasRate)}`}
+      label={`${describeCurrency(currency, hasRate)}. ${role}`}
       onPress={() => navigation.navigate('CurrencyPicker', { side })}
       style={[layout.currency, shape, !hasRate && styles.withoutRate]}
     >

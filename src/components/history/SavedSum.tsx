@@ -35,7 +35,7 @@ export function SavedSum({ entry, onUsed }: SavedSumProps): ReactElement {
       lines={lines ? listLines(lines, wording.twoDecimals) : []}
       answer={listStoredAnswer(entry)}
       renderEmpty={(width) => (
-        <View {...readAs(inWords(entry.expression, wording.format))} tabIndex={0}>
+        <View {...readAs(inWords(entry.expression, wording.format))}>
           <FittedSum
             testID="sum-expression"
             text={entry.expression}

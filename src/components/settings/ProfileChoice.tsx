@@ -33,6 +33,7 @@ export function ProfileChoice({ profile }: { profile: AccessProfile }): ReactEle
     <Choice
       testID={`profile-${profile}`}
       label={[PROFILE_TITLES[profile], ...summary].join('. ')}
+      hasSeveralTexts
       isChosen={isChosen}
       face={face}
       onPress={() => applyProfile(profile)}

@@ -44,7 +44,7 @@ export function SegmentedSetting<Name extends SegmentedName>({
           <Choice
             key={option}
             testID={`${name}-${option}`}
-            label={`${SETTING_TITLES[name]}: ${wordsFor(option)}`}
+            label={`${wordsFor(option)}, ${SETTING_TITLES[name]}`}
             isChosen={option === chosen}
             face={face}
             onPress={() => choose(option)}

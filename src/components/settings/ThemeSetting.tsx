@@ -78,6 +78,7 @@ export function ThemeSetting(): ReactElement {
           key={theme.id}
           testID={`themeId-${theme.id}`}
           label={theme.name}
+          hasSeveralTexts
           isChosen={theme.id === chosen}
           face={{ ...faceOf(theme, 'plain'), fill: theme.background }}
           onPress={() => changeSetting('themeId', theme.id)}

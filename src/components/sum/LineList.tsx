@@ -16,6 +16,8 @@ import { SumRow } from './SumRow';
 const FIRST_ROWS = 8;
 /** Of the window's height, for each part of the footer. */
 const FOOTER_SHARE = 0.09;
+/** With no button in it, a browser's keyboard could not otherwise reach it. */
+const READ_ONLY_LIST = { role: 'region', 'aria-label': 'Lines', tabIndex: 0 } as const;
 
 interface LineListProps {
   lines: readonly ListedLine[];
@@ -47,7 +49,11 @@ export function LineList(props: LineListProps): ReactElement {
 
   return (
     <View style={[styles.fill, { marginBottom: bottom }]}>
-      <ScrollView {...scrollProps} alwaysBounceVertical={false}>
+      <ScrollView
+        {...scrollProps}
+        {...(!onPressLine && READ_ONLY_LIST)}
+        alwaysBounceVertical={false}
+      >
         <View ref={contentRef} collapsable={false} style={[styles.rows, { width }]}>
           {lines.length === 0 && renderEmpty(width)}
           {/* Keyed by place, so that a correction refills the rows that are there. */}

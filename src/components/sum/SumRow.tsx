@@ -70,8 +70,8 @@ export const SumRow = memo(function SumRow(props: SumRowProps): ReactElement {
       </>
     ),
   };
-  if (!onPress) return <View {...row} {...readAs(label)} tabIndex={0} />;
-  return <Touchable {...row} label={label} onPress={() => onPress(index)} />;
+  if (!onPress) return <View {...row} {...readAs(label)} tabIndex={-1} />;
+  return <Touchable {...row} hasSeveralTexts label={label} onPress={() => onPress(index)} />;
 });
 
 const styles = StyleSheet.create({
