@@ -1,4 +1,4 @@
-import { expect, test } from './support/app';
+import { test } from './support/app';
 
 /** After Escape. `<` is Backspace. */
 async function typeAfresh(page, typing) {

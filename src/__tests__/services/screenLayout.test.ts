@@ -17,7 +17,7 @@ import { amount, anyFormat, digitCount, expression, widthOf } from '../support/a
 import { EN_US } from '../support/engine';
 import { anyWindow, fullWindow, isFullWindow, WINDOWS } from '../support/windows';
 
-const SEEDED = { seed: 20270106, numRuns: +process.env.RUNS || 250 };
+const SEEDED = { seed: 20270106, numRuns: 500 };
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 // 50% to 150%, alone and under a larger and the largest system text that fitted text follows.
 const SCALES = [5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15]
