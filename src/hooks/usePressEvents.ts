@@ -2,7 +2,7 @@
 import { useEffect } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 
-import { isOnControl, keyAt, type Control, type TimedPoint } from '@/services/press';
+import { isOnControl, type Control, type TimedPoint } from '@/services/press';
 import { activate, recogniser } from '@/store/activate';
 
 function forEachTouch(
@@ -14,10 +14,6 @@ function forEachTouch(
   }
 }
 
-function land(event: GestureResponderEvent, controlAt: typeof keyAt): void {
-  forEachTouch(event, (id, point) => recogniser.land(id, point, controlAt(point)));
-}
-
 /** The props that make a view a control. */
 export function pressProps(control: Control): ViewProps & { onClick: () => void } {
   const click = (): void => void activate(control, control.onPress);
@@ -25,7 +21,9 @@ export function pressProps(control: Control): ViewProps & { onClick: () => void 
     // A list keeps the responder from a finger that only stops it, and takes it when it scrolls.
     onStartShouldSetResponder: () => true,
     onResponderGrant(event) {
-      if (event.nativeEvent.touches.length === 1) land(event, () => control);
+      if (event.nativeEvent.touches.length === 1) {
+        forEachTouch(event, (id, point) => recogniser.land(id, point, control));
+      }
       // True keeps Android's scroll view from taking a finger that drifts on a key.
       return control.keypadID !== undefined;
     },
@@ -35,7 +33,10 @@ export function pressProps(control: Control): ViewProps & { onClick: () => void 
     // Android sends later fingers to the view under the first, wherever they land.
     onTouchStart: (event) =>
       event.nativeEvent.touches.length > 1 &&
-      land(event, (point) => (isOnControl(control, point) ? control : undefined)),
+      forEachTouch(
+        event,
+        (id, point) => isOnControl(control, point) && recogniser.land(id, point, control)
+      ),
     // Android's keyboards and assistive technology click a focusable view.
     focusable: true,
     onClick: click,
@@ -48,7 +49,7 @@ export function pressProps(control: Control): ViewProps & { onClick: () => void 
 export function usePressEvents(): ViewProps {
   useEffect(() => recogniser.reset, []);
   return {
-    onTouchStart: (event) => land(event, keyAt),
+    onTouchStart: (event) => forEachTouch(event, recogniser.land),
     onTouchMove: (event) => forEachTouch(event, recogniser.move),
     onTouchEnd: (event) => forEachTouch(event, recogniser.lift),
     onTouchCancel: (event) => forEachTouch(event, recogniser.cancel),

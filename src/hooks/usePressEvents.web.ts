@@ -3,7 +3,7 @@
 import { useEffect, type SyntheticEvent } from 'react';
 
 import { noteFocus, type ViewRef } from '@/services/focus';
-import { distance, keyAt, TREMOR_DISTANCE, type Control, type TimedPoint } from '@/services/press';
+import { distance, TREMOR_DISTANCE, type Control, type TimedPoint } from '@/services/press';
 import { activate, recogniser } from '@/store/activate';
 
 const MOUSE = 'mouse';
@@ -32,7 +32,7 @@ function landFingers(event: TouchEvent, control?: Control): void {
     const landing = pointOf(touch, event);
     // In Safari, VoiceOver's double tap arrives as a touch with no size and no force.
     fingers.set(touch.identifier, { landing, isVoiceOver: touch.radiusX < 0.5 && !touch.force });
-    recogniser.land(touch.identifier, landing, control ?? keyAt(landing));
+    recogniser.land(touch.identifier, landing, control);
   }
 }
 

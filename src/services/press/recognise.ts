@@ -5,6 +5,7 @@ import { admit, type CountedPress, type TimedPoint } from './admit';
 import type { Control, PressOutcome } from './control';
 import { distance, isOnControl, TREMOR_DISTANCE } from './geometry';
 import { setHighlight } from './highlight';
+import { keyAt } from './keysInView';
 
 type PointerID = number | string;
 
@@ -16,7 +17,7 @@ export interface PressHandlers {
 }
 
 export interface PressRecogniser {
-  /** A finger that is on no control is followed too, since it can be half of a pinch. */
+  /** With no control it goes to any key there. If on none, it can still be half of a pinch. */
   land: (id: PointerID, point: TimedPoint, control?: Control) => void;
   move: (id: PointerID, point: TimedPoint) => void;
   lift: (id: PointerID, point: TimedPoint) => void;
@@ -128,10 +129,11 @@ export function createPressRecogniser(handlers: PressHandlers): PressRecogniser 
     pointers.delete(id);
   }
 
-  function land(id: PointerID, point: TimedPoint, control?: Control): void {
+  function land(id: PointerID, point: TimedPoint, target?: Control): void {
     // One event reaches a control and then the views around it.
     if (pointers.get(id)?.press?.landing.time === point.time) return;
     cancel(id);
+    const control = target ?? keyAt(point);
     for (const other of pointers.values()) {
       other.pinchStart = other.point;
       other.isResting = point.time - other.landedAt > RESTING_MS;
