@@ -5,8 +5,9 @@ import { localise, withRoundingMark } from '@/services/numbers';
 import { useLook } from '@/theme';
 
 import { NumberRow, type NumberRowProps } from './NumberRow';
+import { NumberText } from './NumberText';
 
-interface FittedNumberProps extends Omit<NumberRowProps, 'fit'> {
+interface FittedNumberProps extends Omit<NumberRowProps, 'fit' | 'style'> {
   /** Locale-free. Marks before the number, as in ` = 36`, stay with its first digits. */
   text: string;
   width: number;
@@ -21,5 +22,7 @@ export function FittedNumber(props: FittedNumberProps): ReactElement {
   const { numberFormat, fittedScale } = useLook();
   const shown = localise(withRoundingMark({ text, rounded }), numberFormat);
   const fit = fitNumber(shown, { width, height, fontSize: baseSize * fittedScale }, numberFormat);
-  return <NumberRow {...row} fit={fit} rounded={rounded} />;
+  if (rounded || row.label) return <NumberRow {...row} fit={fit} rounded={rounded} />;
+  // One element less, which tells in a list of a hundred.
+  return <NumberText {...row} {...fit} align="right" style={{ width }} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { fitSum } from '@/services/layout';
 import { useLook } from '@/theme';
@@ -16,9 +16,9 @@ interface FittedSumProps {
   testID?: string;
 }
 
-export function FittedSum(props: FittedSumProps): ReactElement {
+export const FittedSum = memo(function FittedSum(props: FittedSumProps): ReactElement {
   const { text, width, height, baseSize, ...rest } = props;
   const { numberFormat, fittedScale } = useLook();
   const fit = fitSum(text, { width, height, fontSize: baseSize * fittedScale }, numberFormat);
   return <NumberText {...rest} {...fit} align="right" style={{ width }} />;
-}
+});

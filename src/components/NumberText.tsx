@@ -25,7 +25,13 @@ function typeAt(fontSize: number): TextStyle {
 }
 
 /** Its group marks are thin and quiet, so that none is taken for the decimal mark, even at a blur. */
-const Line = memo(function Line({ text, color }: { text: string; color?: string }): ReactNode {
+const GroupedDigits = memo(function GroupedDigits({
+  text,
+  color,
+}: {
+  text: string;
+  color?: string;
+}): ReactNode {
   const { theme, numberFormat } = useLook();
   return text.split(numberFormat.groupMark).flatMap((digits, index) => [
     index > 0 && (
@@ -40,10 +46,16 @@ const Line = memo(function Line({ text, color }: { text: string; color?: string 
 /** Heavy, evenly spaced text, broken exactly where it was fitted. */
 export function NumberText(props: NumberTextProps): ReactElement {
   const { lines, fontSize, decimalsSize = fontSize, align, color, style, testID } = props;
+  const { groupMark } = useLook().numberFormat;
   // A break belongs to the line before it, to which Android would otherwise give the next one's height.
-  const [first, ...later] = lines.map((line, index) => (
-    <Line key={index} text={index < lines.length - 1 ? line + LINE_BREAK : line} color={color} />
-  ));
+  const [first, ...later] = lines.map((line, index) => {
+    const text = index < lines.length - 1 ? line + LINE_BREAK : line;
+    return text.includes(groupMark) ? (
+      <GroupedDigits key={index} text={text} color={color} />
+    ) : (
+      text
+    );
+  });
   return (
     <ScaledText
       testID={testID}
@@ -53,8 +65,8 @@ export function NumberText(props: NumberTextProps): ReactElement {
       style={[styles.number, typeAt(fontSize), { textAlign: align }, style]}
     >
       {first}
-      {later.map((line) => (
-        <TextSpan key={line.key} style={[styles.laterLine, typeAt(decimalsSize)]}>
+      {later.map((line, index) => (
+        <TextSpan key={index} style={[styles.laterLine, typeAt(decimalsSize)]}>
           {line}
         </TextSpan>
       ))}

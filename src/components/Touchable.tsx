@@ -1,8 +1,8 @@
 import { useRef, type ReactElement, type RefObject } from 'react';
 import type { View } from 'react-native';
 
+import { usePressOutline } from '@/hooks/usePressOutline';
 import type { Control } from '@/services/press';
-import { pressOutline, useLook } from '@/theme';
 
 import { LargeTarget, type LargeTargetProps } from './LargeTarget';
 
@@ -28,7 +28,7 @@ export function Touchable({
   const view = ref ?? ownRef;
   const control: Control = {
     view,
-    highlight: { view, ...pressOutline(useLook().theme) },
+    highlight: usePressOutline(view),
     onPress: () => void onPress(),
     onHold: onHold && (() => void onHold()),
     ignoresDoubleTap,

@@ -46,7 +46,7 @@ export function HistoryScreen(): ReactElement {
           renderItem={({ item }) => <HistoryRow entry={item} onRecall={recall} />}
           alwaysBounceVertical={false}
           initialNumToRender={5}
-          windowSize={7}
+          windowSize={5}
           contentContainerStyle={useColumnStyle()}
           ListHeaderComponent={
             hasUnreadable ? (

@@ -1,4 +1,3 @@
-import type { Highlight } from '@/services/press';
 import type { HighlightLevel } from '@/types/settings';
 
 import type { Theme } from './palettes';
@@ -51,15 +50,6 @@ const RING_WIDTHS: Record<HighlightLevel, number> = { low: 4, medium: 6, high: 9
 /** A ring in the label's colour and, above Low, a tint. The label itself never changes. */
 export function highlightOf(face: Face, level: HighlightLevel): { ring: number; fill: string } {
   return { ring: RING_WIDTHS[level], fill: level === 'low' ? face.fill : face.lit };
-}
-
-/** How a control that is not a key shows a press. */
-export function pressOutline({ foreground: outlineColor }: Theme): Omit<Highlight, 'view'> {
-  return {
-    accepted: { outlineColor, outlineStyle: 'solid', outlineWidth: stroke.medium },
-    refused: { outlineColor, outlineStyle: 'dashed', outlineWidth: stroke.thick },
-    hidden: { outlineStyle: 'solid', outlineWidth: 0 },
-  };
 }
 
 export function paint({ fill, edge, edgeWidth }: Face): {

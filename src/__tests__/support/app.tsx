@@ -55,7 +55,12 @@ export function liveStyleOf(testID) {
   return StyleSheet.flatten([styleOf(testID), ...changes.map(([{ style }]) => style)]);
 }
 
-export const highlightOn = (keyName) => liveStyleOf(`highlight-key-${keyName}`);
+/** With the present value of each of Reanimated's shared values. */
+export function highlightOn(keyName) {
+  const [ring] = screen.UNSAFE_getAllByProps({ testID: `highlight-key-${keyName}` });
+  const style = Object.entries(StyleSheet.flatten(ring.props.style));
+  return Object.fromEntries(style.map(([name, value]) => [name, value.get?.() ?? value]));
+}
 
 export const spoken = () =>
   AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words);

@@ -1,5 +1,6 @@
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, type View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { LargeTarget } from '@/components/LargeTarget';
 import type { Control } from '@/services/press';
@@ -12,6 +13,7 @@ import type { HighlightLevel } from '@/types/settings';
 
 import { KeyLabel } from './KeyLabel';
 import type { KeySpec } from './keySpec';
+import { useKeyHighlight } from './useKeyHighlight';
 
 interface KeyProps<Action> {
   spec: KeySpec<Action>;
@@ -34,16 +36,11 @@ function KeyView<Action>(props: KeyProps<Action>): ReactElement {
   const face = faceOf(useLook().theme, isPending ? 'pending' : spec.kind);
   const { ring, fill } = highlightOf(face, level);
   const view = useRef<View>(null);
-  const ringView = useRef<View>(null);
+  const { draw, style: highlightStyle } = useKeyHighlight(fill);
 
   const control: Control = {
     view,
-    highlight: {
-      view: ringView,
-      accepted: { opacity: 1, borderStyle: 'solid', backgroundColor: fill },
-      refused: { opacity: 1, borderStyle: 'dashed', backgroundColor: 'transparent' },
-      hidden: { opacity: 0 },
-    },
+    highlight: { view, draw },
     onPress: () => actions.press(action),
     onHold: held && (() => actions.press(held.action)),
     wouldRefuse: () => actions.wouldRefuse(action),
@@ -58,7 +55,7 @@ function KeyView<Action>(props: KeyProps<Action>): ReactElement {
   // A pending operator changes shape. A line under it would turn + into ± and − into =.
   const isRound = !isPending && (spec.kind === 'operator' || spec.kind === 'primary');
   const borderRadius = isRound ? Math.min(size.width, size.height) / 2 : radius.large;
-  const ringStyle = { borderWidth: ring, borderColor: face.ink, backgroundColor: fill };
+  const ringStyle = { borderWidth: ring, borderColor: face.ink, borderRadius };
   return (
     <LargeTarget
       accessibilityRole={ROLE}
@@ -72,10 +69,9 @@ function KeyView<Action>(props: KeyProps<Action>): ReactElement {
       onAccessibilityAction={held && (() => activate(control, control.onHold!))}
       style={[styles.key, size, paint(face), { borderRadius }]}
     >
-      <View
-        ref={ringView}
+      <Animated.View
         testID={`highlight-${testIDPrefix}${spec.name}`}
-        style={[styles.ring, ringStyle, { borderRadius }]}
+        style={[styles.ring, ringStyle, highlightStyle]}
       />
       <KeyLabel spec={spec} keySize={size} color={face.ink} />
     </LargeTarget>

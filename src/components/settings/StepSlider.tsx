@@ -2,8 +2,9 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { LargeTarget } from '@/components/LargeTarget';
+import { usePressOutline } from '@/hooks/usePressOutline';
 import { pageRectOf, type Control } from '@/services/press';
-import { pressOutline, radius, space, useLook } from '@/theme';
+import { radius, space, useLook } from '@/theme';
 import type { Point } from '@/types/geometry';
 
 interface StepSliderProps {
@@ -48,7 +49,7 @@ export function StepSlider(props: StepSliderProps): ReactElement {
 
   const control: Control = {
     view,
-    highlight: { view, ...pressOutline(theme) },
+    highlight: usePressOutline(view),
     onPress: (point) => void (point && onChange(positionAt(point))),
     onDrag: (point) => onPreview(point && positionAt(point)),
   };

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { FittedNumber } from '@/components/FittedNumber';
 import { FittedSum } from '@/components/FittedSum';
-import { FittedWords } from '@/components/FittedWords';
 import { readAs } from '@/components/readAs';
+import { ScaledText } from '@/components/ScaledText';
 import { Touchable } from '@/components/Touchable';
 import { labelLine } from '@/services/announcements';
 import type { ListedLine } from '@/services/calculator';
@@ -23,14 +23,28 @@ interface SumRowProps extends ListedLine {
   onPress?: (index: number) => void;
 }
 
+/** Filled, so that it is not read as a digit of the line. */
+const LineNumber = memo(function LineNumber({ text }: { text: string }): ReactElement {
+  const { theme, fittedScale } = useLook();
+  return (
+    <ScaledText
+      size={labelSize(text, styles.place.width - space.tiny, typeSize.caption * fittedScale)}
+      weight="heavy"
+      color={theme.background}
+      style={[styles.place, { backgroundColor: theme.foreground }]}
+    >
+      {text}
+    </ScaledText>
+  );
+});
+
 /** One line of the sum, with its place, its amount and the total so far. */
 export const SumRow = memo(function SumRow(props: SumRowProps): ReactElement {
   const { text, amount, total, index, isMarked, rowRef, onPress } = props;
-  const { theme, numberFormat, fittedScale } = useLook();
+  const { theme, numberFormat } = useLook();
   const label = labelLine(props, index, numberFormat);
   const width = innerWidth(props.width, styles.row);
   const lineWidth = width - styles.place.width - space.small;
-  const place = `${index + 1}`;
   const row = {
     ref: rowRef,
     testID: 'sum-row',
@@ -42,30 +56,14 @@ export const SumRow = memo(function SumRow(props: SumRowProps): ReactElement {
     ],
     children: (
       <>
-        {/* Filled, so that it is not read as a digit of the line. */}
-        <FittedWords
-          size={labelSize(place, styles.place.width - space.tiny, typeSize.caption * fittedScale)}
-          weight="heavy"
-          color={theme.background}
-          style={[styles.place, { backgroundColor: theme.foreground }]}
-        >
-          {place}
-        </FittedWords>
+        <LineNumber text={`${index + 1}`} />
         <FittedSum text={text} width={lineWidth} baseSize={LINE_SIZE} />
-        {amount && (
-          <FittedNumber
-            text={`is ${amount}`}
-            width={width}
-            baseSize={typeSize.body}
-            style={styles.wholeWidth}
-          />
-        )}
+        {amount && <FittedNumber text={`is ${amount}`} width={width} baseSize={typeSize.body} />}
         <FittedNumber
           text={total ? `Total ${total}` : 'No total'}
           width={width}
           baseSize={typeSize.body}
           color={theme.muted}
-          style={styles.wholeWidth}
         />
       </>
     ),
@@ -94,5 +92,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.small,
     overflow: 'hidden',
   },
-  wholeWidth: { width: '100%' },
 });

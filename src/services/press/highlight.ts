@@ -1,27 +1,19 @@
-import type { ViewStyle } from 'react-native';
-
 import type { ViewRef } from '@/services/focus';
 
-import { setStyle } from './hostView';
+export type HighlightState = 'accepted' | 'refused' | 'hidden';
 
-/** How a control shows a press. The styles go straight to the view, so nothing renders. */
+/** How a control shows a press. Drawing it takes no React render. */
 export interface Highlight {
   readonly view: ViewRef;
-  readonly accepted: ViewStyle;
-  readonly refused: ViewStyle;
-  readonly hidden: ViewStyle;
+  /** `fadeMs` is for hiding it. */
+  readonly draw: (state: HighlightState, fadeMs?: number) => void;
 }
-
-type HighlightState = 'accepted' | 'refused' | 'hidden';
-
-/** Thirty steps a second look smooth, and cost half the frames of sixty. */
-const FADE_STEP_MS = 33;
 
 const timers = new WeakMap<ViewRef, ReturnType<typeof setTimeout>>();
 
-export function setHighlight(highlight: Highlight, state: HighlightState): void {
-  clearTimeout(timers.get(highlight.view));
-  setStyle(highlight.view.current, highlight[state]);
+export function setHighlight({ view, draw }: Highlight, state: HighlightState): void {
+  clearTimeout(timers.get(view));
+  draw(state);
 }
 
 /** Shows a highlight for `totalMs`, and fades it out over the last `fadeMs` of those. */
@@ -31,16 +23,6 @@ export function flashHighlight(
   totalMs: number,
   fadeMs = 0
 ): void {
-  const { view } = highlight;
-  const steps = Math.max(1, Math.round(fadeMs / FADE_STEP_MS));
-  const stepMs = fadeMs / steps;
-
-  function dim(stepsLeft: number): void {
-    if (stepsLeft === 0) return setHighlight(highlight, 'hidden');
-    setStyle(view.current, { opacity: stepsLeft / steps });
-    timers.set(view, setTimeout(dim, stepMs, stepsLeft - 1));
-  }
-
   setHighlight(highlight, state);
-  timers.set(view, setTimeout(dim, totalMs - fadeMs + stepMs, steps - 1));
+  timers.set(highlight.view, setTimeout(highlight.draw, totalMs - fadeMs, 'hidden', fadeMs));
 }
