@@ -15,7 +15,7 @@ function forEachTouch(
 }
 
 /** The props that make a view a control. */
-export function pressProps(control: Control): ViewProps & { onClick: () => void } {
+export function pressProps(control: Control): ViewProps & { onClick: ViewProps['onTouchEnd'] } {
   const click = (): void => void activate(control, control.onPress);
   return {
     // A list keeps the responder from a finger that only stops it, and takes it when it scrolls.
@@ -39,7 +39,8 @@ export function pressProps(control: Control): ViewProps & { onClick: () => void 
       ),
     // Android's keyboards and assistive technology click a focusable view.
     focusable: true,
-    onClick: click,
+    // A click that has a pointer type follows a touch, which has counted already.
+    onClick: ({ nativeEvent }) => 'pointerType' in nativeEvent || click(),
     // Without this, VoiceOver and Switch Control would send a touch that looks like a finger's.
     onAccessibilityTap: click,
   };

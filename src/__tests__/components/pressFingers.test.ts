@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 
@@ -31,6 +31,13 @@ test("the converter's overlapping taps say each amount, and the result once afte
   expect(spoken()).toEqual(['7', '78']);
   await wait(3000);
   expect(spoken()).toEqual(['7', '78', '78 US Dollar is 71.76 Euro']);
+});
+
+test("the pointer's click that can follow a tap is not a second press", async () => {
+  await launch();
+  await tap('key-7');
+  fireEvent(control('key-7'), 'click', { nativeEvent: { pointerType: 'touch' } });
+  expect(textOf('calc-display')).toBe('7');
 });
 
 test('a thumb that drifted before the next one landed is no pinch', async () => {

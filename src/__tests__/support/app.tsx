@@ -30,7 +30,7 @@ export async function restart() {
 
 /** Activates a control as assistive technology does, with no touch. */
 export const click = (view) =>
-  fireEvent(view, Platform.OS === 'ios' ? 'accessibilityTap' : 'click');
+  fireEvent(view, Platform.OS === 'ios' ? 'accessibilityTap' : 'click', { nativeEvent: {} });
 
 export async function press(...testIDs) {
   for (const testID of testIDs) {
