@@ -38,7 +38,7 @@ const DATE = new RegExp(
 );
 
 /** In much of Europe, `45,-` is 45 with no cents, and not minus 45. */
-const DASH_FOR_CENTS = /(\d)[.,]--?(?!-| ?\d)/g;
+const DASH_FOR_CENTS = /(\d[.,])--?(?!-| ?\d)/g;
 
 const isNumber = (token: Token | undefined): boolean => typeof token === 'object';
 
