@@ -7,7 +7,7 @@ import { announce, expectScreenChange, moveFocusTo } from '@/services/feedback';
 import { lastFocused, sendFocusTo } from '@/services/focus';
 import { innerWidth } from '@/services/layout';
 import { useStore } from '@/store';
-import type { Answer, Question } from '@/store/slices/noticesSlice';
+import type { QuestionAnswer, Question } from '@/store/slices/noticesSlice';
 import { radius, space, stroke, typeSize, useLook } from '@/theme';
 
 import { DialogButtons } from './DialogButtons';
@@ -27,7 +27,7 @@ export function ConfirmDialog(): ReactElement | null {
   return question && <OpenDialog question={question} />;
 }
 
-function close(answer?: Answer): void {
+function close(answer?: QuestionAnswer): void {
   expectScreenChange();
   useStore.getState().closeQuestion(answer);
 }

@@ -1,16 +1,16 @@
 import type { ReactElement, RefObject } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type View } from 'react-native';
 
-import type { Answer } from '@/store/slices/noticesSlice';
+import type { QuestionAnswer } from '@/store/slices/noticesSlice';
 import { space } from '@/theme';
 
 import { ActionButton } from './ActionButton';
 
 interface DialogButtonsProps {
-  answers: readonly Answer[];
+  answers: readonly QuestionAnswer[];
   cancelRef: RefObject<View | null>;
   /** With no answer, it is cancelled. */
-  onClose: (answer?: Answer) => void;
+  onClose: (answer?: QuestionAnswer) => void;
 }
 
 const MOST_OF_WINDOW = 0.7;

@@ -15,7 +15,7 @@ import { radius, space, typeSize, useLook } from '@/theme';
 import type { TabRoutes } from '@/types/routes';
 
 const TAB_GLYPHS: Record<keyof TabRoutes, LucideIcon> = { Calculator, Converter: Coins, Settings };
-const LABEL_SIZE = { least: 14, most: 24 };
+const TAB_WORD_SIZE = { least: 14, most: 24 };
 // VoiceOver has no trait for the tab role, and would not say that a tab can be pressed.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
@@ -24,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { tabs, hasSideTabs } = useWindowLayout();
   const { x, y, width, height } = tabs;
   const labelWidth = hasSideTabs ? width : width / state.routes.length - space.small;
-  const wantedSize = clamp(typeSize.caption * fittedScale, LABEL_SIZE.least, LABEL_SIZE.most);
+  const wantedSize = clamp(typeSize.caption * fittedScale, TAB_WORD_SIZE.least, TAB_WORD_SIZE.most);
   const size = Math.min(...state.routes.map(({ name }) => labelSize(name, labelWidth, wantedSize)));
   // At the side they lie over the screens, which each keep that margin free.
   const place = hasSideTabs

@@ -1,7 +1,7 @@
 // A reader of expression lines on unreduced BigInt pairs, sharing nothing with the engine.
 import { answerOf } from './engine';
 
-const OPERATIONS = {
+const FRACTION_METHODS = {
   '+': ([a, b], [c, d]) => [a * d + c * b, b * d],
   '−': ([a, b], [c, d]) => [a * d - c * b, b * d],
   '×': ([a, b], [c, d]) => [a * c, b * d],
@@ -29,7 +29,7 @@ function evaluateBySchoolOrder(line) {
   function product() {
     let left = factor();
     for (let symbol; (symbol = take('×', '÷'));) {
-      left = { value: OPERATIONS[symbol](left.value, factor().value) };
+      left = { value: FRACTION_METHODS[symbol](left.value, factor().value) };
     }
     return left;
   }
@@ -37,7 +37,10 @@ function evaluateBySchoolOrder(line) {
     let total = product().value;
     for (let symbol; (symbol = take('+', '−'));) {
       const { value, isPercentage } = product();
-      total = OPERATIONS[symbol](total, isPercentage ? OPERATIONS['×'](total, value) : value);
+      total = FRACTION_METHODS[symbol](
+        total,
+        isPercentage ? FRACTION_METHODS['×'](total, value) : value
+      );
     }
     return total;
   }

@@ -7,7 +7,7 @@ import type { Announcement, Wording } from './announcement';
 import { describeDisplay, describeKey, describeNotice, describeTyped } from './calculatorWords';
 import { describeAmount, describeConversion } from './converterWords';
 
-interface Conversion {
+interface ConverterView {
   readonly converter: ConverterState;
   readonly snapshot: RateSnapshot;
 }
@@ -39,19 +39,19 @@ export const announcements = {
 
   amountKey: (
     key: EntryKey,
-    { converter, snapshot }: Conversion,
+    { converter, snapshot }: ConverterView,
     wording: Wording
   ): Announcement => ({
     ...atOnce(describeAmount(converter.amount, wording)),
     voiceWords: describeTyped(key, wording),
     afterPause: describeConversion(converter, snapshot.rates, wording),
   }),
-  pastedAmount: ({ converter, snapshot }: Conversion, wording: Wording) =>
+  pastedAmount: ({ converter, snapshot }: ConverterView, wording: Wording) =>
     atOnce(`Pasted. ${describeConversion(converter, snapshot.rates, wording)}`),
-  swap: ({ converter, snapshot }: Conversion, wording: Wording) =>
+  swap: ({ converter, snapshot }: ConverterView, wording: Wording) =>
     atOnce(describeConversion(converter, snapshot.rates, wording)),
   /** On coming to the converter with an amount or a currency. */
-  conversion: ({ converter, snapshot }: Conversion, wording: Wording) =>
+  conversion: ({ converter, snapshot }: ConverterView, wording: Wording) =>
     onNextScreen(describeConversion(converter, snapshot.rates, wording)),
 
   settingValue: atOnce,

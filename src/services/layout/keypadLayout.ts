@@ -33,7 +33,7 @@ export interface KeypadLayout {
   readonly contentHeight: number;
 }
 
-const GAP = { tight: 4, usual: 8, tablet: 12 };
+const KEY_GAPS = { tight: 4, usual: 8, tablet: 12 };
 
 export function isWide({ width, height }: Size): boolean {
   return width >= 480 && width > height * 1.2;
@@ -45,7 +45,7 @@ export function isTablet({ width, height }: Size): boolean {
 
 /** The room that a row or a column of the smallest keys needs, with its margins. */
 export function leastKeypadLength(keyCount: number): number {
-  return keyCount * (SMALLEST_TARGET + GAP.tight) + GAP.tight;
+  return keyCount * (SMALLEST_TARGET + KEY_GAPS.tight) + KEY_GAPS.tight;
 }
 
 export function clamp(value: number, least: number, most: number): number {
@@ -53,8 +53,10 @@ export function clamp(value: number, least: number, most: number): number {
 }
 
 function gapFor(area: Size): number {
-  if (isTablet(area)) return GAP.tablet;
-  return area.height >= (isWide(area) ? 368 : 680) && area.width >= 360 ? GAP.usual : GAP.tight;
+  if (isTablet(area)) return KEY_GAPS.tablet;
+  return area.height >= (isWide(area) ? 368 : 680) && area.width >= 360
+    ? KEY_GAPS.usual
+    : KEY_GAPS.tight;
 }
 
 /** Leaves a gap at each side of the area, and half of one at its top and its foot. */

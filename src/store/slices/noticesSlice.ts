@@ -1,6 +1,6 @@
 import type { StateCreator } from 'zustand';
 
-export interface Answer {
+export interface QuestionAnswer {
   readonly label: string;
   readonly testID: string;
   readonly onChoose: () => void;
@@ -10,7 +10,7 @@ export interface Question {
   readonly title: string;
   readonly detail?: string;
   /** Besides Cancel. The first is the main one. */
-  readonly answers: readonly Answer[];
+  readonly answers: readonly QuestionAnswer[];
 }
 
 interface Confirmation extends Omit<Question, 'answers'> {
@@ -28,7 +28,7 @@ export interface NoticesSlice {
   /** Where a setting has turned the question off, `isWanted` is false and it counts as confirmed. */
   askToConfirm: (confirmation: Confirmation, isWanted?: boolean) => void;
   /** With no answer, it is cancelled. */
-  closeQuestion: (answer?: Answer) => void;
+  closeQuestion: (answer?: QuestionAnswer) => void;
   showToast: (message: string) => void;
   hideToast: () => void;
 }
