@@ -44,13 +44,14 @@ export function SavedSum({ entry, onUsed }: SavedSumProps): ReactElement {
           />
         </View>
       )}
-      renderFooter={() =>
+      renderFooter={({ width }) =>
         lines && (
           <ActionButton
             testID="sum-use"
             label="Use this sum"
             kind="primary"
             onPress={() => putOnCalculator(lines)}
+            style={{ minWidth: width }}
           />
         )
       }

@@ -12,6 +12,7 @@ import { innerWidth, labelSize } from '@/services/layout';
 import { faceOf, paint, radius, space, stroke, typeSize, useLook } from '@/theme';
 
 const LINE_SIZE = 36;
+const MARK_GROWTH = stroke.heavy - stroke.thin;
 
 interface SumRowProps extends ListedLine {
   index: number;
@@ -28,7 +29,7 @@ const LineNumber = memo(function LineNumber({ text }: { text: string }): ReactEl
   const { theme, fittedScale } = useLook();
   return (
     <ScaledText
-      size={labelSize(text, styles.place.width - space.tiny, typeSize.caption * fittedScale)}
+      size={labelSize(text, styles.place.width - space.tiny, typeSize.body * fittedScale)}
       weight="heavy"
       color={theme.background}
       style={[styles.place, { backgroundColor: theme.foreground }]}
@@ -79,12 +80,17 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     marginTop: space.small,
-    padding: space.small,
+    paddingHorizontal: space.medium,
+    paddingVertical: space.small,
     borderRadius: radius.large,
     borderWidth: stroke.thin,
   },
   // The heavier outline grows inwards, so that no line moves.
-  marked: { borderWidth: stroke.heavy, padding: space.small + stroke.thin - stroke.heavy },
+  marked: {
+    borderWidth: stroke.heavy,
+    paddingHorizontal: space.medium - MARK_GROWTH,
+    paddingVertical: space.small - MARK_GROWTH,
+  },
   place: {
     width: 40,
     marginRight: 'auto',
