@@ -1,4 +1,4 @@
-import { test } from './support/app';
+import { expect, test } from './support/app';
 
 /** After Escape. `<` is Backspace. */
 async function typeAfresh(page, typing) {
@@ -24,6 +24,15 @@ const TYPING = {
     '80:40=': '2',
     '$5 + $3 =': '8',
     '1..5': '1.5',
+    '3.499.': '3.499',
+    '3.499.<': '3.49',
+    '1.234.5+0=': '1.2345',
+    '1.234.567': '1,234,567',
+    '1,235+<<4,567': '1,234,567',
+    '12 + <<': '1',
+    '100 MXN + 5=': '105',
+    'tax 5=': '5',
+    '2xx3=': '6',
     '007<<': '0',
     '2*3=.5': '0.5',
     '20% of 150=': '30',
@@ -73,6 +82,7 @@ const STOPS = {
     ['(2+3)*4=', '', "Can't use “(”"],
     ['2^3=', '2', "Can't use “^”"],
     ['1.5e3=', '1.5', "Can't use “e”"],
+    ['XOF 500=', '0 ×', "Can't use “O”"],
     ['5+2k=', '5 + 2', "Can't use “k”"],
     ['1,234,56+1=', '123,456', '“1,234,56” is not a number'],
     ['12 5*2=', '125', '“12 5” is not a number'],
@@ -108,6 +118,51 @@ test('only Backspace or C ends a stop, on the screen too', async ({ app, page })
     await app.type(key);
     await page.keyboard.type('7');
     await app.shows('calc-expression', expression);
+  }
+});
+
+test('a stop outlasts a C that is cancelled and a visit to another screen', async ({
+  app,
+  page,
+}) => {
+  await app.open({ confirmClear: true });
+  await page.keyboard.type('2^');
+  await app.click('key-clear', 'dialog-cancel', 'tab-converter');
+  await page.keyboard.type('4');
+  await app.shows('converter-amount', '4');
+  await app.click('tab-calculator');
+  await page.keyboard.type('3');
+  await app.shows('calc-note', "Can't use “^”. Press Backspace");
+  await app.click('key-clear', 'dialog-confirm');
+  await page.keyboard.type('3');
+  await app.shows('calc-expression', '3');
+});
+
+test('a stop in the editor ends with the edit, and Back says that it cancelled', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await page.keyboard.type('1+2=');
+  await app.click('open-sum', 'sum-row', 'line-change');
+  await page.keyboard.type('2^');
+  await page.goBack();
+  await expect(page.getByRole('status')).toHaveText('Not changed, total 3');
+  await app.click('sum-row', 'line-change');
+  await page.keyboard.type('7');
+  await app.shows('line-now', '7');
+});
+
+test('the keys on the screen know how a keyboard’s number was typed', async ({ app, page }) => {
+  await app.open();
+  await page.keyboard.type('1,235');
+  await app.type('<');
+  await expect(page.getByRole('status')).toHaveText('deleted 5, 1.23');
+  await page.keyboard.type('4,56');
+  for (const key of ['key-add', 'key-equals', 'key-convert']) {
+    await app.click(key);
+    await app.shows('calc-note', '“1,234,56” is not a number. Press Backspace');
+    await app.shows('calc-expression', '123,456');
   }
 });
 

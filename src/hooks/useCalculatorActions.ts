@@ -16,6 +16,7 @@ import { useStore } from '@/store';
 import { refused, type PressOutcome } from '@/store/feedback';
 import type { KeypadActions } from '@/store/keypadActions';
 import { pasteIntoSum } from '@/store/paste';
+import { resumeTyping } from '@/store/typing';
 
 import { useCopy } from './useCopy';
 import { useWording } from './useWording';
@@ -25,6 +26,7 @@ export type CalculatorAction = CalculatorKey | 'convert';
 const { getState } = useStore;
 
 function enter(key: CalculatorKey, wording: Wording): PressOutcome {
+  if (key === 'clear') resumeTyping();
   const outcome = getState().applyStep(pressKey, key);
   return {
     refusal: outcome.refusal,

@@ -26,6 +26,7 @@ export function useConverterActions(): ConverterActions {
     const { getState } = useStore;
 
     function enter(key: EntryKey): PressOutcome {
+      if (key === 'clearEntry') resumeTyping();
       const { refusal } = getState().pressAmountKey(key) ?? {};
       return refusal
         ? refused(refusal)
@@ -50,10 +51,7 @@ export function useConverterActions(): ConverterActions {
     return {
       press: (key) => (key === 'clear' ? clear() : enter(key)),
       swap,
-      clear() {
-        resumeTyping();
-        giveFeedback(clear());
-      },
+      clear: () => giveFeedback(clear()),
       wouldRefuse: (key) => 'refusal' in editEntry(getState().converter.amount, key),
       entry: () => getState().converter.amount,
       copy: () => void copy(convert(getState().converter, getState().snapshot.rates).decimalText),

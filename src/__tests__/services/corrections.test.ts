@@ -141,6 +141,12 @@ describe('removing a line', () => {
     expect(run(keys)).toMatchObject({ expression, display, note: null });
   });
 
+  test('saves an unfinished sum that was all one line', () => {
+    expect(run('2*3*4x(1)').history).toMatchObject([
+      { expression: '2 × 3 × 4', notFinished: true },
+    ]);
+  });
+
   test('gives a finished sum a new history entry', () => {
     expect(savedIn(run('1+2+3=x(2)x(2)'))).toEqual(['1 + 2 + 3', '1 + 3']);
   });

@@ -5,7 +5,7 @@ test.each([
   ['，', { key: 'point', character: ',' }],
   ['\u00a0', { character: ' ' }],
   ['’', { character: "'" }],
-  ['X', { key: '*' }],
+  ['X', { key: '*', isLetter: true }],
   [':', { key: '/' }],
   ['−', { key: '-' }],
   ['٧', { key: '7', character: '7' }],

@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
 
-import { EMPTY_CALCULATION, listLines, putSum } from '@/services/calculator';
+import { EMPTY_CALCULATION, listLines, pasteSum, putSum, totalOf } from '@/services/calculator';
 import { linesOfEntry, writeHistoryEntry } from '@/services/history';
+import { readPastedText } from '@/services/reader';
+import { storedHistoryPage } from '@/services/storage/storedHistory';
 
 import { anyKeys, anySteps } from '../support/anySteps';
 import { answerOf, linesIn, run } from '../support/engine';
@@ -37,6 +39,13 @@ test('a ≈ number that is too long to keep is taken as written, and what follow
   const [entry] = run(`1+r(${long})*0=`).history;
   expect(entry.exactNumbers).toEqual([null]);
   expect(totalsOf(entry)).toEqual(['1', '≈1']);
+});
+
+test('a pasted number keeps its 20 digits, whose fraction would be too long', () => {
+  const { lines } = readPastedText('-0.66666666666666666667 * 3', '.');
+  const { history } = run('+0=', pasteSum(EMPTY_CALCULATION, lines).calculation);
+  const [stored] = storedHistoryPage('page').decode(JSON.parse(JSON.stringify(history)));
+  expect(totalOf(linesOfEntry(stored).at(-1))).toEqual(totalOf(lines.at(-1)));
 });
 
 test.each(['2 × (3 + 4)', '2 + 3', 'words', '1 ÷ 0'])(

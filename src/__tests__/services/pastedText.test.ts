@@ -101,6 +101,8 @@ test.each([
   ['3/12/26', 'That looks like a date'],
   ['12.03.2026', 'That looks like a date'],
   ['03/2026', 'That looks like a date'],
+  ['09:30', 'That looks like a time'],
+  ['9:05', 'That looks like a time'],
   ['12:30\n4.50', 'Put one amount on each line'],
   ['5/0', 'Cannot divide by zero'],
   ['1e100', 'Number too large'],
@@ -111,6 +113,28 @@ test.each([
   [`1${' '.repeat(10_000)}`, 'That text is too long'],
 ])('text %# is refused, with its cause', (text, refusal) => {
   expect(pasted(text)).toEqual({ refusal });
+});
+
+const pastedAfter = (keys, text) =>
+  pasteNumber(run(keys).calculation, readPastedText(text, '.').number);
+
+test.each(['10-', '10-4', '-', '5*-', '10-4=c(2)', '-6+2=c(1)'])(
+  'after %s, a negative amount is refused',
+  (keys) => {
+    const { calculation } = run(keys);
+    expect(pastedAfter(keys, '-3')).toEqual({ calculation, refusal: 'Two minus signs in a row' });
+  }
+);
+
+test.each([
+  ['10+', '-3', '', '10 + −3'],
+  ['10-4=', '-3', '', '−3'],
+  ['5*-', '12.50', '', '5 × −12.50'],
+  ['10+', '12.50', '7', '10 + 7'],
+  ['10+', '12.50', '<', '10 +'],
+  ['10+4=c(2)', '12.50', '7=', '10 + 7 ='],
+])('after %s, pasting %s and pressing "%s" acts as a recall', (before, text, after, expression) => {
+  expect(run(after, pastedAfter(before, text).calculation).expression).toBe(expression);
 });
 
 test('text at the limits is read', () => {

@@ -8,7 +8,7 @@ import { activeKeypads, type Control } from '@/services/press';
 import { useStore } from '@/store';
 import { showRefusal } from '@/store/feedback';
 import type { KeypadActions } from '@/store/keypadActions';
-import { endingTypingStops, resumeTyping } from '@/store/typing';
+import { withTypingRules } from '@/store/typing';
 import { useLook } from '@/theme';
 
 import { Key } from './Key';
@@ -22,24 +22,22 @@ interface KeypadProps<Action> {
   testIDPrefix: string;
 }
 
-function dropRefusals(): void {
-  showRefusal(null);
-  resumeTyping();
-}
-
 function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
   const { rows, layout, testIDPrefix } = props;
-  const actions = useMemo(() => endingTypingStops(props.actions), [props.actions]);
   const { gap } = layout;
-  const { numberFormat } = useLook();
+  const { decimalMark } = useLook().numberFormat;
+  const actions = useMemo(
+    () => withTypingRules(props.actions, decimalMark),
+    [props.actions, decimalMark]
+  );
   const level = useStore(({ settings }) => settings.highlightIntensity);
   const isBehindDialog = useStore(({ question }) => question !== null);
   const isInView = useIsFocused();
   const isActive = isInView && !isBehindDialog;
   const [controls] = useState(() => new Map<Action, Control>());
   const keyboard = useMemo(
-    () => createKeypadKeyboard({ rows, actions, controls, format: numberFormat }),
-    [rows, actions, controls, numberFormat]
+    () => createKeypadKeyboard({ rows, actions, controls }),
+    [rows, actions, controls]
   );
 
   useEffect(() => {
@@ -47,7 +45,7 @@ function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
     return () => void activeKeypads.delete(controls);
   }, [isActive, controls]);
   useHardwareKeyboard(isActive, keyboard);
-  useEffect(() => (isInView ? dropRefusals : undefined), [isInView]);
+  useEffect(() => (isInView ? () => showRefusal(null) : undefined), [isInView]);
 
   return (
     <View style={[styles.keypad, { gap }]}>

@@ -1,48 +1,38 @@
 import type { HardwareKeyHandlers } from '@/hooks/useHardwareKeyboard';
 import { readHardwareKey, type KeyMeaning } from '@/services/keyboard';
-import type { NumberFormat } from '@/services/numbers';
 import type { Control, PressOutcome } from '@/services/press';
 import { cannotUse } from '@/services/reader';
 import { activate } from '@/store/activate';
-import type { KeypadActions } from '@/store/keypadActions';
-import {
-  checkNumber,
-  deleteCharacter,
-  stopTyping,
-  typeCharacter,
-  typingStop,
-} from '@/store/typing';
+import { stopTyping, typingStop, type TypingActions } from '@/store/typing';
 
 import type { KeyRows, KeySpec } from './keySpec';
 
 interface KeyboardTarget<Action> {
   readonly rows: KeyRows<Action>;
-  readonly actions: KeypadActions<Action>;
+  readonly actions: TypingActions<Action>;
   readonly controls: ReadonlyMap<Action, Control>;
-  readonly format: NumberFormat;
 }
 
 /** Works a keypad from a hardware keyboard. */
 export function createKeypadKeyboard<Action>(target: KeyboardTarget<Action>): HardwareKeyHandlers {
-  const { rows, actions, controls, format } = target;
+  const { rows, actions, controls } = target;
   const keys = rows.flat().filter((key) => key !== null);
-  const { decimalMark } = format;
+  let previous: KeyMeaning | undefined;
 
   function keyFor(wanted: unknown): KeySpec<Action> | undefined {
     return keys.find(({ action, held }) => action === wanted || (held && held.action === wanted));
   }
 
-  function press({ key, character }: KeyMeaning): PressOutcome | undefined {
-    if (key === 'backspace') return deleteCharacter(actions, decimalMark);
-    if (key === 'clear' || key === 'clearEntry') return actions.press(key);
-    if (character) return typingStop() ?? typeCharacter(actions, character, decimalMark);
-
-    const stop = typingStop() ?? checkNumber(actions, decimalMark);
-    if (stop) return stop;
+  function press({ key, character, isUnusable }: KeyMeaning): PressOutcome | undefined {
+    if (key === 'backspace' || key === 'clearEntry' || key === 'clear') return actions.press(key);
+    if (typingStop()) return typingStop();
+    if (character) {
+      return isUnusable ? stopTyping(cannotUse(character)) : actions.typeCharacter(character);
+    }
     const spec = keyFor(key);
     if (spec) return actions.press(spec.action);
     // The converter has no operators, and `5+3` must not become 53.
-    return key === '=' ? undefined : stopTyping(cannotUse(key!));
+    return key === '=' ? actions.finishNumber() : stopTyping(cannotUse(key!));
   }
 
   const controlOf = (key?: KeySpec<Action> | null): HTMLElement | null | undefined =>
@@ -53,8 +43,9 @@ export function createKeypadKeyboard<Action>(target: KeyboardTarget<Action>): Ha
     onPaste: actions.paste,
 
     onKey(hardwareKey, isRepeat) {
-      const meaning = readHardwareKey(hardwareKey);
+      const meaning = readHardwareKey(hardwareKey, previous);
       if (!meaning) return false;
+      previous = meaning;
       const spec = keyFor(meaning.key);
       const highlight = spec && controls.get(spec.action)?.highlight;
       if (!isRepeat) activate({ highlight }, () => press(meaning));

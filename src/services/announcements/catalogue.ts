@@ -12,6 +12,13 @@ interface ConverterView {
   readonly snapshot: RateSnapshot;
 }
 
+const CHARACTER_NAMES: Record<string, string> = {
+  '.': 'point',
+  ',': 'comma',
+  ' ': 'space',
+  "'": 'apostrophe',
+};
+
 const atOnce = (words: string): Announcement => ({ words, timing: 'atOnce' });
 const inTurn = (words: string): Announcement => ({ words, timing: 'inTurn' });
 const onNextScreen = (words: string): Announcement => ({ words, timing: 'onNextScreen' });
@@ -35,6 +42,11 @@ export const announcements = {
   correction: (calculation: Calculation, wording: Wording) =>
     onNextScreen(describeNotice(calculation, wording)),
   refusal: atOnce,
+  /** After a backspace that changed how a number's marks read, or took what is not shown. */
+  retyped: (deleted: string, number?: Announcement): Announcement => ({
+    ...atOnce(`deleted ${CHARACTER_NAMES[deleted] ?? deleted}${number ? `, ${number.words}` : ''}`),
+    afterPause: number?.afterPause,
+  }),
   typingResumed: () => atOnce('taken back, type on'),
 
   amountKey: (

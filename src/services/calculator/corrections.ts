@@ -57,8 +57,9 @@ export function replaceLines(
   const limit = Math.max(MAX_NUMBERS, countNumbers(old));
   if (countNumbers(above) + countNumbers(below) > limit) return { sum, ...TOO_MANY_NUMBERS };
 
+  const oldSum = above.length + below.length === 0 ? 'dropped' : 'altered';
   return attempt<SumOutcome>(
-    () => ({ ...endingAs(sum, withLines(above, below), below.length === 0), oldSum: 'altered' }),
+    () => ({ ...endingAs(sum, withLines(above, below), below.length === 0), oldSum }),
     (refusal) => ({ sum, refusal })
   );
 }

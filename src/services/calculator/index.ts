@@ -14,5 +14,6 @@ export {
 } from './lineEdit';
 export * from './listing';
 export * from './listSteps';
+export { TWO_MINUSES } from './operandRules';
 export * from './sum';
 export { totalOf, withLines, withTerm } from './totals';

@@ -165,7 +165,7 @@ export function pressEditKey(sum: Sum, edit: LineEdit, key: EditorKey): EditOutc
   return atEnd(sum, start, (draft) => pressSumKey(draft, key));
 }
 
-/** A pasted number acts as typing it would. Throws where the line would have no answer. */
+/** A pasted number starts the line again, as a digit would. Throws where the line would have no answer. */
 export function pasteIntoEdit(sum: Sum, edit: LineEdit, number: Operand): EditOutcome {
   const start = awaitsFirstKey(edit) ? startedAgain(sum, edit) : edit;
   return atEnd(sum, start, (draft) =>

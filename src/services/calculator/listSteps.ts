@@ -1,4 +1,6 @@
 // The steps that start in the list: corrections and pasting. Lines count from 0.
+import { asCarried, isNegative } from '@/services/numbers';
+
 import { completeLines } from './answer';
 import {
   putNumber,
@@ -21,7 +23,7 @@ import {
   type EditOutcome,
   type LineEdit,
 } from './lineEdit';
-import { NO_NUMBER } from './operandRules';
+import { NO_NUMBER, TWO_MINUSES } from './operandRules';
 import { lastTerm, type Line, type Operand, type Sum } from './sum';
 
 /** A longer line is named by its place, so that the note stays short. */
@@ -88,13 +90,21 @@ export function saveEdit(calculation: Calculation): StepOutcome {
   });
 }
 
-export function pasteNumber(calculation: Calculation, number: Operand): StepOutcome {
-  if (calculation.edit)
-    return inEditor(calculation, (sum, edit) => pasteIntoEdit(sum, edit, number));
-  const outcome = putNumber(calculation, number);
-  const { lines } = outcome.calculation.sum;
-  const words = `Pasted ${writeOperand(lastTerm(lines))}`;
-  return withNotice(outcome, { words, lineIndex: lines.length - 1, isOnDisplay: true });
+/** It stands as a recalled value does: a digit starts it again, and a backspace takes it whole. */
+export function pasteNumber(calculation: Calculation, { entry, percent }: Operand): StepOutcome {
+  const number = { entry: asCarried(entry), percent };
+  const outcome = calculation.edit
+    ? inEditor(calculation, (sum, edit) => pasteIntoEdit(sum, edit, number))
+    : putNumber(calculation, number);
+  if (outcome.refusal) return outcome;
+
+  const { sum, edit } = outcome.calculation;
+  const pasted = lastTerm((edit ?? sum).lines);
+  const followsMinus = pasted.operator === '-' || !isNegative(pasted.entry);
+  if (isNegative(number.entry) && followsMinus) return { calculation, ...TWO_MINUSES };
+  const words = `Pasted ${writeOperand(pasted)}`;
+  const notice = { words, lineIndex: sum.lines.length - 1, isOnDisplay: true };
+  return edit ? outcome : withNotice(outcome, notice);
 }
 
 export function pasteSum(calculation: Calculation, lines: readonly Line[]): StepOutcome {

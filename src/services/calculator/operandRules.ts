@@ -15,6 +15,8 @@ import { BLANK_OPERAND, plainOperand, type CalculatorKey, type Operand } from '.
 export type DeletingKey = 'backspace' | 'clearEntry';
 
 export const NO_NUMBER: Refusal = { refusal: 'Type a number first' };
+/** A bank's −3, pasted after a −, could be meant either way. */
+export const TWO_MINUSES: Refusal = { refusal: 'Two minus signs in a row' };
 const SECOND_PERCENT: Refusal = { refusal: 'Already a percentage' };
 
 export function isDeletingKey(key: CalculatorKey): key is DeletingKey {

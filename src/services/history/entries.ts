@@ -1,5 +1,11 @@
 import { countNumbers, writeExpression, type Line, type SumToSave } from '@/services/calculator';
-import { toDecimal, toExactText, valueOfEntry, writeEntry } from '@/services/numbers';
+import {
+  toDecimal,
+  toExactText,
+  toShortExactText,
+  valueOfEntry,
+  writeEntry,
+} from '@/services/numbers';
 
 export interface HistoryEntry {
   readonly id: string;
@@ -12,7 +18,7 @@ export interface HistoryEntry {
   readonly createdAt: string;
   /** It was cleared, or gave way to another sum, before = was pressed. */
   readonly notFinished?: boolean;
-  /** The fraction behind each ≈ number in the expression; null for one that is too long to keep. */
+  /** The exact value of each ≈ number in the expression; null for one that is too long to keep. */
   readonly exactNumbers?: readonly (string | null)[];
   /** After how many numbers = closed the total, which the expression does not always show. */
   readonly equalsAfter?: readonly number[];
@@ -25,8 +31,7 @@ function exactNumbersIn(lines: readonly Line[]): (string | null)[] {
   return lines
     .flatMap(({ terms }) => terms)
     .filter(({ entry }) => writeEntry(entry).rounded)
-    .map(({ entry }) => toExactText(valueOfEntry(entry)))
-    .map((text) => (text.length <= LONGEST_EXACT_NUMBER ? text : null));
+    .map(({ entry }) => toShortExactText(valueOfEntry(entry), LONGEST_EXACT_NUMBER));
 }
 
 function entryOf({ lines, answer, isFinished }: SumToSave, now: Date): HistoryEntry {

@@ -16,10 +16,14 @@ export type Digit = (typeof DIGITS)[number];
 /** `clearEntry` is a held backspace. */
 export type EntryKey = Digit | 'point' | 'backspace' | 'clearEntry';
 
+interface CarriedEntry {
+  readonly kind: 'carried';
+  readonly value: ExactValue;
+  readonly typedAs?: string;
+}
+
 /** A number being typed (``, `-`, `0.`, `12.50`), or one that arrived whole and goes whole. */
-export type Entry =
-  | { readonly kind: 'typed'; readonly text: string }
-  | { readonly kind: 'carried'; readonly value: ExactValue; readonly typedAs?: string };
+export type Entry = { readonly kind: 'typed'; readonly text: string } | CarriedEntry;
 
 /** Why a key changed nothing, in words for the user. */
 export interface Refusal {
@@ -74,10 +78,18 @@ export function isNegative(entry: Entry): boolean {
   return entry.kind === 'typed' ? entry.text.startsWith('-') : entry.value.fraction.s < 0n;
 }
 
+function withOtherSign(text: string): string {
+  return text.startsWith('-') ? text.slice(1) : `-${text}`;
+}
+
 export function negated(entry: Entry): Entry {
-  if (entry.kind === 'typed')
-    return typed(isNegative(entry) ? entry.text.slice(1) : `-${entry.text}`);
-  return carried({ ...entry.value, fraction: entry.value.fraction.neg() });
+  if (entry.kind === 'typed') return typed(withOtherSign(entry.text));
+  const { value, typedAs } = entry;
+  return {
+    kind: 'carried',
+    value: { ...value, fraction: value.fraction.neg() },
+    typedAs: typedAs && withOtherSign(typedAs),
+  };
 }
 
 /** A carried value goes whole. */
@@ -125,12 +137,15 @@ function atTwentyDigits(value: ExactValue): ExactValue {
   return overshoots ? standInFor(value, divideOut(value.fraction, Decimal20Down)) : nearest;
 }
 
-/** The entry as another screen receives it: whole, at 20 digits, and looking the same. */
-export function handOver(entry: Entry): Entry {
+/** A number that goes whole from now on, and looks the same. */
+export function asCarried(entry: Entry): CarriedEntry {
   const finished = withoutTrailingPoint(entry);
-  return {
-    kind: 'carried',
-    value: atTwentyDigits(valueOfEntry(finished)),
-    typedAs: finished.kind === 'typed' ? finished.text : finished.typedAs,
-  };
+  if (finished.kind === 'carried') return finished;
+  return { kind: 'carried', value: valueOfEntry(finished), typedAs: finished.text };
+}
+
+/** The entry as another screen receives it: whole, and at 20 digits. */
+export function handOver(entry: Entry): Entry {
+  const whole = asCarried(entry);
+  return { ...whole, value: atTwentyDigits(whole.value) };
 }

@@ -2,6 +2,7 @@ import {
   MAX_NUMBERS,
   TOO_MANY_NUMBERS,
   totalOf,
+  TWO_MINUSES,
   type Line,
   type Operand,
 } from '@/services/calculator';
@@ -21,7 +22,7 @@ const TOO_LONG: Refusal = { refusal: 'That text is too long' };
 const EMPTY: Refusal = { refusal: 'Clipboard empty or denied' };
 const NO_DIGITS: Refusal = { refusal: 'That text has no number' };
 const A_DATE: Refusal = { refusal: 'That looks like a date' };
-const TWO_MINUSES: Refusal = { refusal: 'Two minus signs in a row' };
+const A_TIME: Refusal = { refusal: 'That looks like a time' };
 const NOT_A_COLUMN: Refusal = { refusal: 'Put one amount on each line' };
 
 const DAY = '(?:0?[1-9]|[12]\\d|3[01])';
@@ -36,6 +37,9 @@ const SHORT_DATE_FORMS = ['0[1-9][-/]\\d{1,4}', '\\d{1,4}[-/]0[1-9]'];
 const DATE = new RegExp(
   `(?:^|[^\\d.,])(?:${[...DATE_FORMS, ...SHORT_DATE_FORMS].join('|')})(?![.,]?\\d)`
 );
+
+// Nor as `09:30` or `9:05`.
+const TIME = /(?:^|[^\d.,])(?:0\d:\d\d|\d\d?:0\d)(?![.,]?\d)/;
 
 /** In much of Europe, `45,-` is 45 with no cents, and not minus 45. */
 const DASH_FOR_CENTS = /(\d[.,])--?(?!-| ?\d)/g;
@@ -73,6 +77,7 @@ export function readPastedText(text: string, decimalMark: DecimalMark): Reading 
   const plain = withPlainCharacters(text).trim();
   if (plain === '') return EMPTY;
   if (DATE.test(plain)) return A_DATE;
+  if (TIME.test(plain)) return A_TIME;
 
   const rows = plain.replace(/=$/, '').replace(DASH_FOR_CENTS, '$1').split('\n');
   const belowHeadings = rows.findIndex((row) => /\d/.test(row));
@@ -83,7 +88,6 @@ export function readPastedText(text: string, decimalMark: DecimalMark): Reading 
   if (tokens.filter(isNumber).length > MAX_NUMBERS) return TOO_MANY_NUMBERS;
   const terms = termsOf(tokens);
   if ('refusal' in terms) return terms;
-  // A bank's −3 after a typed − could be meant either way.
   if (terms.some(({ operator, entry }) => operator === '-' && isNegative(entry)))
     return TWO_MINUSES;
 

@@ -20,14 +20,17 @@ export interface TypedNumber {
   readonly characters: string;
   /** What they stand for so far, locale-free. */
   readonly reading: string;
+  /** The last character was refused, and is kept only in case it turns out to group. */
+  readonly refusal?: string;
 }
 
 const MARKS = ['.', ',', SURE_DECIMAL_MARK];
 const SIGN_OF_ARITHMETIC = /[()[\]{}^!√π±²³¹¼-¾\u2070-\u207f\u2150-\u215e]/;
-const LETTER = /[a-zÀ-ӿ]/i;
+export const LETTER = /[a-zÀ-ӿ]/i;
 /** Spaces, a currency sign or a word, which are harmless unless more digits follow. */
 const AFTER_NUMBER = /[^\d.,٫]+$/;
 const GROUP_ENDINGS = ['0', '00', '000'];
+const MARK_TWICE = /^([1-9]\d{0,2}([.,])\d{3})\2(\d*)$/;
 
 export function cannotUse(character: string): Stop {
   return { stop: `Can't use ${quoted(character)}` };
@@ -52,9 +55,29 @@ export function keysToRetype(entry: Entry | null, reading: string): EntryKey[] {
   return [...Array<EntryKey>(text.length - shared).fill('backspace'), ...added];
 }
 
+/** The second decimal mark of `3.499.` is a slip, until a whole group follows it. */
+function withoutSecondMark(text: string, decimalMark: DecimalMark): string {
+  const [, start, mark, rest] = MARK_TWICE.exec(text) ?? [];
+  return mark === decimalMark && rest!.length !== 3 ? start! + rest! : text;
+}
+
+/** Leaves out what is no part of the number. */
+export function numberIn(characters: string, decimalMark: DecimalMark): string {
+  return withoutSecondMark(characters.replace(AFTER_NUMBER, ''), decimalMark);
+}
+
+/** A refused mark was never shown, so a backspace takes the digit before it. */
+export function splitLastCharacter(
+  characters: string,
+  decimalMark: DecimalMark
+): [rest: string, last: string] {
+  const shown = characters.endsWith(decimalMark) ? numberIn(characters, decimalMark) : characters;
+  return [shown.slice(0, -1), shown.slice(-1)];
+}
+
 /** A group that is still being typed, as in `1,234,5`, counts for the digits that it has. */
 export function readSoFar(characters: string, decimalMark: DecimalMark): string | null {
-  const text = characters.replace(AFTER_NUMBER, '');
+  const text = numberIn(characters, decimalMark);
   const mayBeGrouped = (): boolean =>
     GROUP_ENDINGS.some((ending) => readMarks(text + ending, decimalMark) !== null);
   return readMarks(text, decimalMark) ?? (mayBeGrouped() ? text.replace(/\D/g, '') : null);
@@ -83,11 +106,13 @@ export function withCharacter(
   const next = isBeforeNumber ? '' : characters + character;
   const reading = readSoFar(next, decimalMark);
   if (reading === null) return { stop: notANumber(next).refusal };
-  return isTypable(reading) ? { characters: next, reading } : TOO_MANY_DIGITS;
+  if (!isTypable(reading)) return TOO_MANY_DIGITS;
+  const isSlip = isMark && withoutSecondMark(next, decimalMark) !== next;
+  return { characters: next, reading, ...(isSlip && SECOND_POINT) };
 }
 
 /** For an operator, % or =, which end the number. Null if it is a good one. */
 export function stopAtEnd(characters: string, decimalMark: DecimalMark): Stop | null {
-  const text = characters.replace(AFTER_NUMBER, '');
+  const text = numberIn(characters, decimalMark);
   return readMarks(text, decimalMark) === null ? { stop: notANumber(text).refusal } : null;
 }
