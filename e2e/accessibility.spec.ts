@@ -60,3 +60,13 @@ for (const themeId of THEME_IDS) {
     }
   });
 }
+
+test('a keyboard can scroll a dialog whose words do not fit', async ({ app, page }) => {
+  await page.setViewportSize({ width: 640, height: 312 });
+  await app.open({ fontScale: 1.5 });
+  await page.keyboard.type(`${'1.0001*'.repeat(30)}1=`);
+  await app.click('open-sum', 'sum-row');
+  const scan = new AxeBuilder({ page }).withRules('scrollable-region-focusable');
+  const { passes, violations } = await scan.analyze();
+  expect([passes.length, violations]).toEqual([1, []]);
+});

@@ -76,3 +76,14 @@ test('the live region is there before its first announcement', async ({ app, pag
   await app.open();
   await expect(page.getByRole('status')).toHaveText('');
 });
+
+test('a dialog that a typed key opened gives the focus back to where it was', async ({
+  app,
+  page,
+}) => {
+  await app.open({ confirmClear: true });
+  for (const key of ['1', 'ArrowDown', 'ArrowRight', 'Escape']) await page.keyboard.press(key);
+  await expect(app.get('dialog-cancel')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(app.get('key-6')).toBeFocused();
+});

@@ -107,6 +107,8 @@ test('a slider previews a drag, and one that is cancelled saves nothing', async 
 
   await app.get('fontScale-slider').press('ArrowRight');
   await expect(app.get('fontScale-slider')).toHaveAttribute('aria-valuetext', '110%');
+  await app.get('fontScale-slider').press('Home');
+  await expect(app.get('fontScale-slider')).toHaveAttribute('aria-valuetext', '50%');
 });
 
 test('a tap on a key is one React commit, highlight and fade included', async ({ app, page }) => {

@@ -127,3 +127,59 @@ test('a finger that scrolls away and back presses nothing, and a slow one presse
   await lift(0);
   await expect(app.get('confirmClear')).toBeChecked();
 });
+
+test('in a window too low for its keys, a stroke on them scrolls back to the display', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 300, height: 330 });
+  await app.open();
+  await app.get('key-equals').scrollIntoViewIfNeeded();
+  await app.settle();
+  await expect(app.get('calc-display')).not.toBeInViewport();
+  const { land, move, lift } = await handOn(page);
+  await land(0, { x: 120, y: 30 });
+  for (const by of [50, 50, 50, 50, 50]) await move(0, 0, by);
+  await lift(0);
+  await expect(app.get('calc-display')).toBeInViewport();
+  await app.shows('calc-display', '0');
+});
+
+test('a finger that lands as a list still scrolls only stops it', async ({ app, page }) => {
+  await app.open();
+  await app.click('tab-settings');
+  await app.scrollTo('confirmClear');
+  const { centreOf, tap } = await handOn(page);
+  const point = await centreOf('confirmClear');
+  // The last frame of a fling, however long the touch takes to arrive.
+  await page.evaluate(() => {
+    const scroll = () => document.body.dispatchEvent(new Event('scroll'));
+    addEventListener('pointerdown', scroll, { once: true });
+    addEventListener('touchend', (event) => event.preventDefault(), { once: true, passive: false });
+  });
+  await tap(point);
+  await app.settle();
+  await expect(app.get('confirmClear')).not.toBeChecked();
+});
+
+test('fingers that land in the same instant each press their own key', async ({ app, page }) => {
+  await app.open();
+  const { landTogether, lift } = await handOn(page);
+  await landTogether('key-1', 'key-2');
+  await lift(0);
+  await lift(1);
+  await app.shows('calc-display', /^(12|21)$/);
+});
+
+test('a finger that is down as the window loses the focus presses nothing', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  const { land, lift, tap } = await handOn(page);
+  await land(0, 'key-1');
+  await page.evaluate(() => dispatchEvent(new Event('blur')));
+  await lift(0);
+  await tap('key-2');
+  await app.shows('calc-display', '2');
+});

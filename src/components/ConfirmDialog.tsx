@@ -21,6 +21,8 @@ const MAX_WIDTH = 560;
 /** Any other detail is a sum. */
 const SENTENCE = /[a-z]{2}/;
 
+const KEYBOARD_SCROLLS = { role: 'group', 'aria-label': 'Question', tabIndex: 0 } as const;
+
 /** The app's one dialog. It stands at the foot of the screen, well away from the C key. */
 export function ConfirmDialog(): ReactElement | null {
   const question = useStore((state) => state.question);
@@ -86,7 +88,11 @@ function OpenDialog({ question }: { question: Question }): ReactElement {
           onAccessibilityEscape={() => close()}
           style={[styles.card, { backgroundColor: theme.background, borderColor: theme.accent }]}
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
+          <ScrollView
+            {...KEYBOARD_SCROLLS}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.words}
+          >
             <Words role="heading" text={title} isHeavy />
             {detail && (
               <Words testID="dialog-detail" text={detail} isHeavy={!SENTENCE.test(detail)} />

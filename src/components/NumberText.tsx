@@ -62,6 +62,7 @@ export function NumberText(props: NumberTextProps): ReactElement {
       size={fontSize}
       weight="heavy"
       color={color}
+      endStyle={later.length > 0 ? typeAt(decimalsSize) : undefined}
       style={[styles.number, typeAt(fontSize), { textAlign: align }, style]}
     >
       {first}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 // eslint-disable-next-line no-restricted-imports -- the one place that applies the font scale
-import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { typeface, typeSize, useLook } from '@/theme';
 
@@ -9,6 +9,8 @@ export interface ScaledTextProps extends TextProps {
   size?: keyof typeof typeSize | number;
   weight?: keyof typeof typeface;
   color?: string;
+  /** The style of its last span, where that has a size of its own. */
+  endStyle?: TextStyle;
 }
 
 /** A part of a `ScaledText`, from which it takes whatever its own style leaves unsaid. */
@@ -28,6 +30,7 @@ export function ScaledText({
   size = 'body',
   weight = 'plain',
   color,
+  endStyle,
   style,
   children,
   ...props
@@ -45,7 +48,7 @@ export function ScaledText({
       {spare ? (
         <>
           {children}
-          {spare}
+          {endStyle ? <Text style={endStyle}>{spare}</Text> : spare}
         </>
       ) : (
         children

@@ -24,8 +24,8 @@ export function pressProps(control: Control): ViewProps & { onClick: ViewProps['
       if (event.nativeEvent.touches.length === 1) {
         forEachTouch(event, (id, point) => recogniser.land(id, point, control));
       }
-      // True keeps Android's scroll view from taking a finger that drifts on a key.
-      return control.keypadID !== undefined;
+      // True keeps Android's scroll view from taking the finger.
+      return control.blocksScrolling ?? false;
     },
     onResponderTerminate() {
       if (!recogniser.isDragging()) recogniser.dropAll();

@@ -1,6 +1,6 @@
 // Hands a browser's touches, mouse, keys and clicks to the press path. It uses touch events, since
 // pointer events end as soon as a drifting finger might be a scroll.
-import { useEffect, type SyntheticEvent } from 'react';
+import { useLayoutEffect, type SyntheticEvent } from 'react';
 
 import { noteFocus, type ViewRef } from '@/services/focus';
 import { distance, TREMOR_DISTANCE, type Control, type TimedPoint } from '@/services/press';
@@ -44,7 +44,7 @@ function liftFinger(touch: Touch, event: TouchEvent): void {
   function lift(): void {
     fingers.delete(id);
     // A long stroke over a row or button was meant to scroll, even where nothing could.
-    const mayScroll = !control?.keypadID && !control?.onDrag;
+    const mayScroll = !control?.blocksScrolling && !control?.onDrag;
     const isStroke = finger && mayScroll && distance(finger.landing, point) > TREMOR_DISTANCE;
     if (isStroke || finger?.isVoiceOver) recogniser.cancel(id);
     else recogniser.lift(id, point);
@@ -85,7 +85,8 @@ export function pressProps(control: Control): object {
 }
 
 export function usePressEvents(): object {
-  useEffect(() => {
+  // A layout effect, so that these listeners come before those of the keypad's keyboard.
+  useLayoutEffect(() => {
     const listening = new AbortController();
     const last = { signal: listening.signal };
     const first = { ...last, capture: true };

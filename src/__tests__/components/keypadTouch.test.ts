@@ -154,3 +154,21 @@ test('a finger that scrolls a list, however little, or stops one, presses nothin
   land('confirmSwap', [0, 0], { stopsList: true }).lift();
   expect(control('confirmSwap')).not.toBeChecked();
 });
+
+test('a toast gives way to the note that a key brings', async () => {
+  await launch();
+  await type('1+2+3=');
+  await press('calc-copy');
+  expect(textOf('toast')).toBe('Copied');
+  await type('4');
+  expect(textOf('calc-note')).toBe('New sum');
+});
+
+test("an ignored tap does not hide the editor's note", async () => {
+  await launch({ repeatGuardMs: 600 });
+  await type('3+4=');
+  await press('open-sum', 'sum-row', 'line-add', 'line-key-8');
+  await tap('line-key-divide');
+  await tap('line-key-divide');
+  expect(textOf('line-note')).toBe('Only 8 is divided');
+});

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Dimensions, Platform, ScrollView } from 'react-native';
+import { Dimensions, Platform, ScrollView, StyleSheet } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { control, launch, press, styleOf, textOf, textsOf, type, typeAmount } from '../support/app';
@@ -51,6 +51,14 @@ test('on Android 15 text ends in a space, so that a last 2 or k is not wrapped a
     '2\u200a',
     'History\u200a',
   ]);
+
+  // At the large size, it would make the small line as high as the large one.
+  await type('00/7=');
+  const [decimals, space] = screen.getByTestId('calc-display').children.slice(-2);
+  expect(space.props).toMatchObject({
+    children: '\u200a',
+    style: { lineHeight: StyleSheet.flatten(decimals.props.style).lineHeight },
+  });
 });
 
 test.each([

@@ -60,7 +60,9 @@ function send(phase, finger) {
     timestamp: finger.time ?? performance.now(),
   });
   const touches = [...down.values()].map(touchOf);
-  const event = { nativeEvent: { changedTouches: [touchOf(finger)], touches } };
+  const changed = phase === 'Start' ? [...down.values()].filter(({ isSent }) => !isSent) : [finger];
+  changed.forEach((each) => (each.isSent = true));
+  const event = { nativeEvent: { changedTouches: changed.map(touchOf), touches } };
   const mayTake = phase === 'Move' || (!responder && !finger.stopsList);
   const taker = mayTake && finger.path.find((props) => props[`on${phase}ShouldSetResponder`]?.());
   act(() => {
@@ -84,7 +86,8 @@ export function land(testID, [across, downwards] = [0, 0], options = {}) {
       Platform.OS === 'android' && first ? first.path : pathOf(screen.getAllByTestId(testID)[0]),
   };
   down.set(finger.identifier, finger);
-  send('Start', finger);
+  // iOS lists fingers that land in the same instant in one event.
+  if (!options.withNext) send('Start', finger);
 
   function end(phase) {
     down.delete(finger.identifier);

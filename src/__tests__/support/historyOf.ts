@@ -9,8 +9,10 @@ export const historyOf = (count, fields = {}) =>
     ...fields,
   }));
 
-/** The most that an entry can hold: 100 recalled numbers, and a fraction of 1,000 digits. */
+/** The most that an entry can hold: 110 recalled numbers, and a fraction of 1,000 digits. */
 export const LONGEST_ENTRY = {
-  expression: Array(100).fill('(≈−1.23456789012e−99%)').join(' − '),
+  expression: Array(110).fill('(≈−1.23456789012e−20%)').join(' − '),
+  exactNumbers: Array(110).fill(`-1234567/${'9'.repeat(31)}`),
+  equalsAfter: Array.from({ length: 109 }, (_, index) => index + 1),
   exact: `~-${'7'.repeat(500)}/${'9'.repeat(499)}1`,
 };

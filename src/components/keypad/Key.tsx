@@ -23,6 +23,7 @@ interface KeyProps<Action> {
   size: Size;
   gap: number;
   level: HighlightLevel;
+  blocksScrolling: boolean;
   testIDPrefix: string;
 }
 
@@ -30,7 +31,7 @@ interface KeyProps<Action> {
 const ROLE = Platform.OS === 'ios' ? 'keyboardkey' : 'button';
 
 function KeyView<Action>(props: KeyProps<Action>): ReactElement {
-  const { spec, actions, controls, size, gap, level, testIDPrefix } = props;
+  const { spec, actions, controls, size, gap, level, blocksScrolling, testIDPrefix } = props;
   const { action, held } = spec;
   const isPending = useStore((state) => spec.selectIsPending?.(state) ?? false);
   const face = faceOf(useLook().theme, isPending ? 'pending' : spec.kind);
@@ -45,6 +46,7 @@ function KeyView<Action>(props: KeyProps<Action>): ReactElement {
     onHold: held && (() => actions.press(held.action)),
     wouldRefuse: () => actions.wouldRefuse(action),
     keypadID: testIDPrefix,
+    blocksScrolling,
     hitSlop: gap / 2,
   };
 

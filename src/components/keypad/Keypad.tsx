@@ -3,7 +3,7 @@ import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useHardwareKeyboard } from '@/hooks/useHardwareKeyboard';
-import type { KeypadLayout } from '@/services/layout';
+import { mustScroll, type KeypadLayout } from '@/services/layout';
 import { activeKeypads, type Control } from '@/services/press';
 import { useStore } from '@/store';
 import { showRefusal } from '@/store/feedback';
@@ -25,6 +25,7 @@ interface KeypadProps<Action> {
 function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
   const { rows, layout, testIDPrefix } = props;
   const { gap } = layout;
+  const blocksScrolling = !mustScroll(layout);
   const { decimalMark } = useLook().numberFormat;
   const actions = useMemo(
     () => withTypingRules(props.actions, decimalMark),
@@ -48,7 +49,7 @@ function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
   useEffect(() => (isInView ? () => showRefusal(null) : undefined), [isInView]);
 
   return (
-    <View style={[styles.keypad, { gap }]}>
+    <View style={[blocksScrolling ? styles.still : styles.scrolling, { gap }]}>
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={[styles.row, { gap }]}>
           {row.map((spec, column) =>
@@ -63,6 +64,7 @@ function KeypadView<Action>(props: KeypadProps<Action>): ReactElement {
                 size={layout.key}
                 gap={gap}
                 level={level}
+                blocksScrolling={blocksScrolling}
                 testIDPrefix={testIDPrefix}
               />
             )
@@ -77,6 +79,7 @@ export const Keypad = memo(KeypadView) as typeof KeypadView;
 
 const styles = StyleSheet.create({
   // For the web, where a drifting finger would otherwise start a scroll or a zoom.
-  keypad: { touchAction: 'none' } as ViewStyle,
+  still: { touchAction: 'none' } as ViewStyle,
+  scrolling: { touchAction: 'pan-y' } as ViewStyle,
   row: { flexDirection: 'row' },
 });

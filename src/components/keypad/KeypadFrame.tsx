@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { HiddenTitle } from '@/components/HiddenTitle';
-import type { KeypadLayout } from '@/services/layout';
+import { mustScroll, type KeypadLayout } from '@/services/layout';
 
 interface KeypadFrameProps {
   title: string;
@@ -31,7 +31,7 @@ export function KeypadFrame({ title, layout, panel, keypad }: KeypadFrameProps):
 
   return (
     <View style={{ marginTop: y, marginLeft: x, width, height }}>
-      {contentHeight > Math.ceil(height) ? (
+      {mustScroll(layout) ? (
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ height: contentHeight }}>
           {content}
         </ScrollView>

@@ -26,9 +26,13 @@ const KEY_STEPS: Record<string, number> = {
   ArrowUp: 1,
   ArrowLeft: -1,
   ArrowDown: -1,
+  PageUp: 3,
+  PageDown: -3,
+  End: Infinity,
+  Home: -Infinity,
 };
 
-/** Follows a tap, a sideways drag, the arrows or a screen reader. Positions can be out of range. */
+/** Follows a tap, a sideways drag, a keyboard or a screen reader. Positions can be out of range. */
 export function StepSlider(props: StepSliderProps): ReactElement {
   const { testID, label, valueInWords, position, lastPosition, onPreview, onChange } = props;
   const { theme } = useLook();

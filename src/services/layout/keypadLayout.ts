@@ -52,6 +52,10 @@ export function clamp(value: number, least: number, most: number): number {
   return Math.min(Math.max(value, least), most);
 }
 
+export function mustScroll({ contentHeight, area }: KeypadLayout): boolean {
+  return contentHeight > Math.ceil(area.height);
+}
+
 function gapFor(area: Size): number {
   if (isTablet(area)) return KEY_GAPS.tablet;
   return area.height >= (isWide(area) ? 368 : 680) && area.width >= 360

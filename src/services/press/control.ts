@@ -12,6 +12,9 @@ export interface PressOutcome {
   readonly announcement?: Announcement;
 }
 
+/** Why a finger's or the mouse's press did not count. */
+export type IgnoredFor = 'repeat' | 'otherFinger';
+
 /** Anything that can be pressed. It is made anew on each render, so `view` is its identity. */
 export interface Control {
   readonly view: ViewRef;
@@ -27,6 +30,8 @@ export interface Control {
   readonly ignoresDoubleTap?: boolean;
   /** The same for all the keys of one keypad, and absent on any other control. */
   readonly keypadID?: string;
+  /** A finger that drifts on it stays its own. */
+  readonly blocksScrolling?: boolean;
   /** How far past its edges it can be hit. */
   readonly hitSlop?: number;
 }

@@ -2,7 +2,7 @@
 import type { Point } from '@/types/geometry';
 
 import { admit, type CountedPress, type TimedPoint } from './admit';
-import type { Control, PressOutcome } from './control';
+import type { Control, IgnoredFor, PressOutcome } from './control';
 import { distance, isOnControl, TREMOR_DISTANCE } from './geometry';
 import { setHighlight } from './highlight';
 import { keyAt } from './keysInView';
@@ -13,7 +13,7 @@ export interface PressHandlers {
   readonly timing: () => { holdMs: number; repeatGuardMs: number };
   /** Answers whether a second press would undo this one. */
   readonly activate: (control: Control, action: () => PressOutcome | void) => boolean;
-  readonly showIgnored: (control: Control) => void;
+  readonly showIgnored: (control: Control, cause: IgnoredFor) => void;
 }
 
 export interface PressRecogniser {
@@ -32,7 +32,7 @@ export interface PressRecogniser {
 interface Press {
   readonly control: Control;
   readonly landing: TimedPoint;
-  readonly isAdmitted: boolean;
+  ignoredFor?: IgnoredFor;
   state: 'on' | 'off' | 'dragging' | 'finished';
   holdTimer?: ReturnType<typeof setTimeout>;
   counted?: CountedPress;
@@ -69,7 +69,14 @@ function setState(press: Press | undefined, state: Press['state']): void {
   if (press.state === 'dragging') onDrag?.(null);
   press.state = state;
   if (state !== 'on') setHighlight(highlight, 'hidden');
-  else setHighlight(highlight, press.isAdmitted && !wouldRefuse?.() ? 'accepted' : 'refused');
+  else setHighlight(highlight, press.ignoredFor || wouldRefuse?.() ? 'refused' : 'accepted');
+}
+
+/** Another finger has spoilt this press, which is then seen not to count. */
+function ignore(press: Press | undefined): void {
+  if (!press || press.ignoredFor) return;
+  press.ignoredFor = 'otherFinger';
+  setState(press, press.state === 'on' ? 'on' : 'finished');
 }
 
 export function createPressRecogniser(handlers: PressHandlers): PressRecogniser {
@@ -77,32 +84,31 @@ export function createPressRecogniser(handlers: PressHandlers): PressRecogniser 
   const pointers = new Map<PointerID, Pointer>();
   let last: CountedPress | null = null;
 
-  function dropAll(): void {
-    pointers.forEach(({ press }) => setState(press, 'finished'));
-  }
+  const dropAll = (): void => pointers.forEach(({ press }) => setState(press, 'finished'));
+  const ignoreAll = (): void => pointers.forEach(({ press }) => ignore(press));
 
   function count(press: Press, lift: TimedPoint, action: () => PressOutcome | void): void {
     const { control, landing } = press;
     // Two thumbs' keys count in the order that they landed, whichever lifts first.
     for (const { press: earlier } of pointers.values()) {
       if (earlier === press) break;
-      const isKey = earlier?.state === 'on' && earlier.isAdmitted && earlier.control.keypadID;
+      const isKey = earlier?.state === 'on' && !earlier.ignoredFor && earlier.control.keypadID;
       if (isKey) count(earlier, lift, earlier.control.onPress);
-      else setState(earlier, 'finished');
+      else ignore(earlier);
     }
-    if (press.state === 'finished') return;
+    if (press.state === 'finished' || press.ignoredFor) return;
 
     setState(press, 'finished');
     if (!control.view.current) return;
     const isUndoneByRepeat = handlers.activate(control, action);
     last = press.counted = { control, landing, lift, isUndoneByRepeat };
-    if (isUndoneByRepeat) dropAll();
+    if (isUndoneByRepeat) ignoreAll();
   }
 
   function arrive(press: Press, point: TimedPoint): void {
     setState(press, 'on');
     const { onHold } = press.control;
-    if (!onHold || !press.isAdmitted) return;
+    if (!onHold || press.ignoredFor) return;
     const { holdMs } = handlers.timing();
     const heldAt = { ...point, time: point.time + holdMs };
     press.holdTimer = setTimeout(() => count(press, heldAt, onHold), holdMs);
@@ -139,10 +145,11 @@ export function createPressRecogniser(handlers: PressHandlers): PressRecogniser 
       other.isResting = point.time - other.landedAt > RESTING_MS;
       if (other.isResting && control) setState(other.press, 'finished');
     }
+    const { repeatGuardMs } = handlers.timing();
     const press: Press | undefined = control && {
       control,
       landing: point,
-      isAdmitted: admit(control, point, last, handlers.timing().repeatGuardMs),
+      ignoredFor: admit(control, point, last, repeatGuardMs) ? undefined : 'repeat',
       state: 'off',
     };
     pointers.set(id, { press, landedAt: point.time, point, pinchStart: point });
@@ -153,21 +160,21 @@ export function createPressRecogniser(handlers: PressHandlers): PressRecogniser 
     const pointer = pointers.get(id);
     if (!pointer) return;
     pointer.point = point;
-    if ([...pointers.values()].some((other) => isPinch(pointer, other))) dropAll();
+    if ([...pointers.values()].some((other) => isPinch(pointer, other))) ignoreAll();
     if (pointer.press && pointer.press.state !== 'finished') follow(pointer.press, point);
   }
 
   function lift(id: PointerID, point: TimedPoint): void {
     move(id, point);
     const press = pointers.get(id)?.press;
-    const isIgnored = press?.state === 'on' && !press.isAdmitted;
-    if (!isIgnored && (press?.state === 'on' || press?.state === 'dragging')) {
+    if (!press?.ignoredFor && (press?.state === 'on' || press?.state === 'dragging')) {
       count(press, point, () => press.control.onPress(point));
     }
     // A hold has counted already, but a bounce comes after its lift.
     if (press?.counted) last = { ...press.counted, lift: point };
+    const ignoredFor = press?.state === 'on' && press.ignoredFor;
     cancel(id);
-    if (isIgnored) handlers.showIgnored(press.control);
+    if (ignoredFor) handlers.showIgnored(press.control, ignoredFor);
   }
 
   return {
