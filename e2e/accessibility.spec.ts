@@ -14,7 +14,7 @@ function labelsUnlikeTheirWords() {
   const firstWord = (text) => text.match(/^\s*(\p{L}{2,})/u)?.[1].toLowerCase();
   const labelOf = (control) =>
     control.ariaLabel ?? control.firstElementChild.ariaLabel ?? control.innerText;
-  return [...document.querySelectorAll('[tabindex="0"]')]
+  return [...document.querySelectorAll('[tabindex="0"]:not([role="region"])')]
     .filter((control) => control.checkVisibility() && firstWord(control.innerText))
     .filter((control) => firstWord(labelOf(control)) !== firstWord(control.innerText))
     .map(labelOf);

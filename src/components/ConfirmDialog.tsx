@@ -21,7 +21,7 @@ const MAX_WIDTH = 560;
 /** Any other detail is a sum. */
 const SENTENCE = /[a-z]{2}/;
 
-const KEYBOARD_SCROLLS = { role: 'group', 'aria-label': 'Question', tabIndex: 0 } as const;
+const KEYBOARD_SCROLLS = { role: 'region', 'aria-label': 'Question', tabIndex: 0 } as const;
 
 /** The app's one dialog. It stands at the foot of the screen, well away from the C key. */
 export function ConfirmDialog(): ReactElement | null {

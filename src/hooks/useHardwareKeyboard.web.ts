@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import type { HardwareKeyHandlers } from './useHardwareKeyboard';
 
-const CONTROL = 'button, [tabindex="0"]:not([role="group"])';
+const CONTROL = 'button, [tabindex="0"]:not([role="region"])';
 const ARROWS: Record<string, [across: number, down: number]> = {
   ArrowLeft: [-1, 0],
   ArrowRight: [1, 0],
