@@ -82,7 +82,7 @@ test('a dialog that a typed key opened gives the focus back to where it was', as
   page,
 }) => {
   await app.open({ confirmClear: true });
-  for (const key of ['1', 'ArrowDown', 'ArrowRight', 'Escape']) await page.keyboard.press(key);
+  for (const key of ['1', 'ArrowDown', 'Tab', 'Escape']) await page.keyboard.press(key);
   await expect(app.get('dialog-cancel')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(app.get('key-6')).toBeFocused();

@@ -164,10 +164,21 @@ test('a finger that lands as a list still scrolls only stops it', async ({ app, 
 
 test('fingers that land in the same instant each press their own key', async ({ app, page }) => {
   await app.open();
-  const { landTogether, lift } = await handOn(page);
-  await landTogether('key-1', 'key-2');
-  await lift(0);
-  await lift(1);
+  // Chromium's test input sends fingers one by one.
+  await page.evaluate(() => {
+    const changedTouches = ['key-1', 'key-2'].map((id, identifier) => {
+      const target = document.querySelector(`[data-testid="${id}"]`);
+      const { x, y } = target.getBoundingClientRect();
+      return new Touch({ identifier, target, pageX: x + 30, pageY: y + 30, radiusX: 9, force: 1 });
+    });
+    for (const type of ['touchstart', 'touchend']) {
+      const touches = type === 'touchstart' ? changedTouches : [];
+      for (const { target } of changedTouches) {
+        const event = { bubbles: true, cancelable: true, touches, changedTouches };
+        target.dispatchEvent(new TouchEvent(type, event));
+      }
+    }
+  });
   await app.shows('calc-display', /^(12|21)$/);
 });
 
