@@ -48,6 +48,11 @@ test('a pasted number keeps its 20 digits, whose fraction would be too long', ()
   expect(totalOf(linesOfEntry(stored).at(-1))).toEqual(totalOf(lines.at(-1)));
 });
 
+test('an entry’s answer must be a fraction, though its ≈ numbers may be decimals', () => {
+  const [entry] = run('1+2=').history;
+  expect(storedHistoryPage('page').decode([{ ...entry, exact: '3' }])).toBeNull();
+});
+
 test.each(['2 × (3 + 4)', '2 + 3', 'words', '1 ÷ 0'])(
   '%s with the answer 14 has no lines',
   (expression) => {

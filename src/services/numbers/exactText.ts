@@ -25,11 +25,14 @@ export function toShortExactText(value: ExactValue, most: number): string | null
 
 export function isExactText(text: string): boolean {
   const [, , , n, d] = EXACT_TEXT.exec(text) ?? [];
-  if (n === undefined || d === undefined) return DECIMAL_TEXT.test(text);
-  return !rangeProblem({ n: BigInt(n), d: BigInt(d) });
+  return n !== undefined && d !== undefined && !rangeProblem({ n: BigInt(n), d: BigInt(d) });
 }
 
-/** Expects text that passes `isExactText`. */
+export function isShortExactText(text: string): boolean {
+  return isExactText(text) || DECIMAL_TEXT.test(text);
+}
+
+/** Expects text that passes one of the two checks above. */
 export function fromExactText(text: string): ExactValue {
   if (!text.includes('/')) return valueOfText(text);
   return { fraction: new Fraction(text.replace('~', '')), approximate: text.startsWith('~') };

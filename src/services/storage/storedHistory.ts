@@ -1,7 +1,7 @@
 import { datetimeRegex, z } from 'zod/v3';
 
 import { MAX_HISTORY_ENTRIES, type HistoryEntry } from '@/services/history';
-import { isExactText } from '@/services/numbers';
+import { isExactText, isShortExactText } from '@/services/numbers';
 
 import { listSkippingInvalid, type StoredItem } from './storedItem';
 
@@ -28,7 +28,7 @@ function isEntry(candidate: unknown): boolean {
     isText(createdAt) &&
     ISO_TIME.test(createdAt) &&
     Array.isArray(exactNumbers) &&
-    exactNumbers.every((text) => text === null || (isText(text) && isExactText(text))) &&
+    exactNumbers.every((text) => text === null || (isText(text) && isShortExactText(text))) &&
     Array.isArray(equalsAfter)
   );
 }
