@@ -11,6 +11,7 @@ import type { QuestionAnswer, Question } from '@/store/slices/noticesSlice';
 import { radius, space, stroke, typeSize, useLook } from '@/theme';
 
 import { DialogButtons } from './DialogButtons';
+import { keyboardScrollable } from './keyboardScrollable';
 import { LEFT_TO_RIGHT } from './leftToRight';
 import { ModalWindow } from './ModalWindow';
 import type { ScaledTextProps } from './ScaledText';
@@ -20,8 +21,6 @@ const MARGIN = space.tiny;
 const MAX_WIDTH = 560;
 /** Any other detail is a sum. */
 const SENTENCE = /[a-z]{2}/;
-
-const KEYBOARD_SCROLLS = { role: 'region', 'aria-label': 'Question', tabIndex: 0 } as const;
 
 /** The app's one dialog. It stands at the foot of the screen, well away from the C key. */
 export function ConfirmDialog(): ReactElement | null {
@@ -89,7 +88,7 @@ function OpenDialog({ question }: { question: Question }): ReactElement {
           style={[styles.card, { backgroundColor: theme.background, borderColor: theme.accent }]}
         >
           <ScrollView
-            {...KEYBOARD_SCROLLS}
+            {...keyboardScrollable('Question')}
             alwaysBounceVertical={false}
             contentContainerStyle={styles.words}
           >

@@ -41,8 +41,9 @@ export function typingStop(): PressOutcome | undefined {
 }
 
 export function stopTyping({ stop }: Stop): PressOutcome {
-  stops.set(screenInView(), refused(`${stop}. Press Backspace`));
-  return typingStop()!;
+  const outcome = refused(`${stop}. Press Backspace`);
+  stops.set(screenInView(), outcome);
+  return outcome;
 }
 
 /** Answers whether the typing had been stopped. */

@@ -2,6 +2,7 @@ import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { keyboardScrollable } from '@/components/keyboardScrollable';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useRowFocus } from '@/hooks/useRowFocus';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -16,8 +17,6 @@ import { SumRow } from './SumRow';
 const FIRST_ROWS = 8;
 /** Of the window's height, for each part of the footer. */
 const FOOTER_SHARE = 0.09;
-/** With no button in it, a browser's keyboard could not otherwise reach it. */
-const READ_ONLY_LIST = { role: 'region', 'aria-label': 'Lines', tabIndex: 0 } as const;
 
 interface LineListProps {
   lines: readonly ListedLine[];
@@ -51,7 +50,7 @@ export function LineList(props: LineListProps): ReactElement {
     <View style={[styles.fill, { marginBottom: bottom }]}>
       <ScrollView
         {...scrollProps}
-        {...(!onPressLine && READ_ONLY_LIST)}
+        {...(!onPressLine && keyboardScrollable('Lines'))}
         alwaysBounceVertical={false}
       >
         <View ref={contentRef} collapsable={false} style={[styles.rows, { width }]}>

@@ -102,9 +102,9 @@ export function pasteNumber(calculation: Calculation, { entry, percent }: Operan
   const pasted = lastTerm((edit ?? sum).lines);
   const followsMinus = pasted.operator === '-' || !isNegative(pasted.entry);
   if (isNegative(number.entry) && followsMinus) return { calculation, ...TWO_MINUSES };
+  if (edit) return outcome;
   const words = `Pasted ${writeOperand(pasted)}`;
-  const notice = { words, lineIndex: sum.lines.length - 1, isOnDisplay: true };
-  return edit ? outcome : withNotice(outcome, notice);
+  return withNotice(outcome, { words, lineIndex: sum.lines.length - 1, isOnDisplay: true });
 }
 
 export function pasteSum(calculation: Calculation, lines: readonly Line[]): StepOutcome {

@@ -32,14 +32,17 @@ const DATE_FORMS = ['-', '/', '\\.'].flatMap((mark) => [
   [YEAR, MONTH, DAY].join(mark),
   `(?:${DAY}${mark}${MONTH}|${MONTH}${mark}${DAY})${mark}(?:${YEAR}|\\d\\d)`,
 ]);
-// Nobody writes a sum as `12/03` or `03-2026`.
+// Nobody writes a sum as `12/03`, `03-2026`, `09:30` or `9:05`.
 const SHORT_DATE_FORMS = ['0[1-9][-/]\\d{1,4}', '\\d{1,4}[-/]0[1-9]'];
-const DATE = new RegExp(
-  `(?:^|[^\\d.,])(?:${[...DATE_FORMS, ...SHORT_DATE_FORMS].join('|')})(?![.,]?\\d)`
-);
+const TIME_FORMS = ['0\\d:\\d\\d', '\\d\\d?:0\\d'];
 
-// Nor as `09:30` or `9:05`.
-const TIME = /(?:^|[^\d.,])(?:0\d:\d\d|\d\d?:0\d)(?![.,]?\d)/;
+/** Finds any of the forms, but not as part of a longer number. */
+function standingAlone(forms: readonly string[]): RegExp {
+  return new RegExp(`(?:^|[^\\d.,])(?:${forms.join('|')})(?![.,]?\\d)`);
+}
+
+const DATE = standingAlone([...DATE_FORMS, ...SHORT_DATE_FORMS]);
+const TIME = standingAlone(TIME_FORMS);
 
 /** In much of Europe, `45,-` is 45 with no cents, and not minus 45. */
 const DASH_FOR_CENTS = /(\d[.,])--?(?!-| ?\d)/g;
